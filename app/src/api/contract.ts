@@ -1,0 +1,173 @@
+// The RPCs as the app knows them. The app imports only types from here, so the schemas cost it nothing;
+// the database's tests check them against the real functions and their replies.
+import * as v from 'valibot';
+
+const text = v.string();
+const id = v.string();
+const time = v.string();
+const count = v.number();
+/** A number, or what a person typed for one. */
+const typedNumber = v.union([v.number(), v.string()]);
+
+const locale = v.picklist(['en', 'ar']);
+const queueState = v.picklist(['open', 'paused', 'closed']);
+const hours = v.record(v.picklist(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']), v.array(text));
+const stamped = { version: count, server_time: time };
+
+const venueHeading = v.strictObject({
+  name_en: v.nullable(text),
+  name_ar: v.nullable(text),
+  queue_state: queueState,
+  in_hours: v.boolean(),
+});
+
+const venue = v.strictObject({
+  ...venueHeading.entries,
+  ...stamped,
+  id,
+  status: v.picklist(['open', 'busy', 'closed']),
+  join_refusal: v.nullable(v.picklist(['queue_closed', 'queue_paused', 'queue_full'])),
+  opens_at: v.nullable(time),
+  waiting: count,
+  wait_minutes: count,
+  recent_calls: v.array(v.strictObject({ number: count, counter_id: v.nullable(id), called_at: time })),
+  remote_join: v.boolean(),
+  hours,
+  timezone: text,
+  lat: v.nullable(v.number()),
+  lng: v.nullable(v.number()),
+});
+
+const branch = v.strictObject({
+  ...venue.entries,
+  business_id: id,
+  business_name: text,
+  role: v.picklist(['owner', 'staff']),
+  service_minutes: count,
+  grace_minutes: count,
+  busy_threshold: count,
+  join_code: text,
+  created_at: time,
+});
+
+const branchChanges = v.partial(
+  v.strictObject({
+    name_en: text,
+    name_ar: text,
+    timezone: text,
+    hours,
+    service_minutes: typedNumber,
+    grace_minutes: typedNumber,
+    busy_threshold: typedNumber,
+    remote_join: v.boolean(),
+  }),
+);
+
+const ticketProgress = v.strictObject({
+  id,
+  state: v.picklist(['waiting', 'called', 'served', 'no_show', 'left', 'removed']),
+  close_reason: v.nullable(v.picklist(['grace_expired', 'day_ended'])),
+  counter_id: v.nullable(id),
+  on_my_way_at: v.nullable(time),
+  called_at: v.nullable(time),
+  grace_deadline: v.nullable(time),
+  arrived_at: v.nullable(time),
+  closed_at: v.nullable(time),
+});
+
+const listedTicket = v.strictObject({
+  ...ticketProgress.entries,
+  branch_id: id,
+  line_id: id,
+  number: count,
+  display_name: v.nullable(text),
+  party_size: count,
+  note: v.nullable(text),
+  locale,
+  source: v.picklist(['qr', 'remote', 'walk_in']),
+  alert_at_ahead: count,
+  alert_sent: v.boolean(),
+  quoted_position: count,
+  quoted_minutes: count,
+  joined_at: time,
+});
+
+const ticket = v.strictObject({
+  ...listedTicket.entries,
+  ...stamped,
+  position: v.nullable(count),
+  wait_minutes: v.nullable(count),
+  secret: v.nullable(text),
+  venue: venueHeading,
+});
+
+const consoleReply = v.strictObject({
+  ...stamped,
+  branch,
+  /** A bare number stands for a ticket that has not changed. */
+  waiting: v.array(v.union([listedTicket, count])),
+  called: v.array(listedTicket),
+  missed: v.array(listedTicket),
+});
+
+const request = { request_id: v.optional(text) };
+const onBranch = { branch_id: id, ...request };
+const onTicket = { ticket_id: id, ...request };
+const party = { party_size: v.optional(typedNumber), note: v.optional(text), locale: v.optional(locale) };
+
+export const rpcs = {
+  get_venue: { args: { join_code: v.optional(text), branch_id: v.optional(id) }, reply: venue },
+  join_queue: { args: { join_code: text, display_name: text, ...party, ...request }, reply: ticket },
+  open_ticket: { args: { secret: text }, reply: ticket },
+  update_ticket: {
+    args: { ...onTicket, changes: v.partial(v.strictObject({ on_my_way: v.boolean(), locale })) },
+    reply: ticket,
+  },
+  leave_queue: { args: onTicket, reply: ticket },
+
+  create_business: { args: { name: text, branch: v.optional(branchChanges), ...request }, reply: branch },
+  list_branches: { args: {}, reply: v.array(branch) },
+  update_branch: { args: { ...onBranch, changes: branchChanges }, reply: branch },
+
+  get_console: { args: { branch_id: id, since: v.optional(count) }, reply: consoleReply },
+  set_queue_state: { args: { ...onBranch, state: queueState }, reply: branch },
+  add_walk_in: { args: { ...onBranch, display_name: v.optional(text), ...party }, reply: ticket },
+  call_next: { args: onBranch, reply: v.nullable(ticket) },
+  call_ticket: { args: onTicket, reply: ticket },
+  call_again: { args: onTicket, reply: ticket },
+  mark_arrived: { args: onTicket, reply: ticket },
+  skip_ticket: { args: onTicket, reply: ticket },
+  close_ticket: { args: { ...onTicket, outcome: v.picklist(['served', 'no_show', 'removed']) }, reply: ticket },
+  bring_back: { args: { ...onTicket, state: v.optional(v.picklist(['waiting', 'served'])) }, reply: ticket },
+};
+
+/** What is broadcast to each audience. */
+export const broadcasts = {
+  venue: v.object({ version: count, venue }),
+  ticket: v.object({ version: count, ticket: ticketProgress }),
+  staff: v.object({ version: count }),
+  line: v.object({
+    version: count,
+    order: text,
+    waits: v.array(v.strictTuple([count, v.number()])),
+    wait_step: count,
+    venue: venueHeading,
+  }),
+};
+
+export type RpcName = keyof typeof rpcs;
+export type RpcArgs<Name extends RpcName> = v.InferInput<v.ObjectSchema<(typeof rpcs)[Name]['args'], undefined>>;
+export type RpcReply<Name extends RpcName> = v.InferOutput<(typeof rpcs)[Name]['reply']>;
+
+export type Audience = keyof typeof broadcasts;
+export type Broadcast<To extends Audience> = v.InferOutput<(typeof broadcasts)[To]>;
+
+export type Locale = v.InferOutput<typeof locale>;
+export type QueueState = v.InferOutput<typeof queueState>;
+export type Hours = v.InferOutput<typeof hours>;
+export type Weekday = keyof Hours;
+export type VenueHeading = v.InferOutput<typeof venueHeading>;
+export type Venue = v.InferOutput<typeof venue>;
+export type Branch = v.InferOutput<typeof branch>;
+export type ListedTicket = v.InferOutput<typeof listedTicket>;
+export type Ticket = v.InferOutput<typeof ticket>;

@@ -1,0 +1,37 @@
+import type { Context } from 'hono';
+import * as v from 'valibot';
+import { AuthRefusal } from './errors.ts';
+import { emailAddress, emailCode } from './typed-input.ts';
+
+/** Flat and short. PostgreSQL's JSON has no room for NUL or half a surrogate pair. */
+const text = v.pipe(v.string(), v.maxLength(500), v.regex(/^[^\0\p{Cs}]*$/u));
+const metadata = v.nullish(
+  v.pipe(v.record(text, v.union([text, v.number(), v.boolean(), v.null()])), v.maxEntries(20)),
+  {},
+);
+
+export const signUpRequest = v.object({ data: metadata, email: v.optional(v.unknown()), phone: v.optional(v.unknown()) });
+export const codeRequest = v.object({ email: emailAddress, data: metadata, create_user: v.nullish(v.boolean(), true) });
+export const linkRequest = v.object({ email: emailAddress });
+export const refreshRequest = v.object({ refresh_token: v.string() });
+export const verifyRequest = v.object({
+  email: emailAddress,
+  token: emailCode,
+  type: v.picklist(['email', 'signup', 'magiclink', 'email_change']),
+});
+
+export async function readBody<Schema extends v.GenericSchema>(
+  c: Context,
+  schema: Schema,
+): Promise<v.InferOutput<Schema>> {
+  const body = await c.req.json<unknown>().catch((error: unknown) => {
+    throw error instanceof SyntaxError ? new AuthRefusal('bad_json') : error;
+  });
+  const result = v.safeParse(schema, body, { abortEarly: true });
+  if (result.success) return result.output;
+
+  const field = String(result.issues[0].path?.[0].key ?? 'body');
+  throw field === 'email'
+    ? new AuthRefusal('email_address_invalid')
+    : new AuthRefusal('validation_failed', `The request's ${field} is not valid`);
+}

@@ -1,0 +1,93 @@
+import { timingSafeEqual } from 'node:crypto';
+import type pg from 'pg';
+import { accessTokenSeconds, type Claims, signAccessToken, verifyAccessToken } from './access-tokens.ts';
+import { AuthRefusal } from './errors.ts';
+import type { Keys } from './keys.ts';
+import { presentUser, type User } from './users.ts';
+
+export type SignOutScope = 'global' | 'local' | 'others';
+
+export class Sessions {
+  readonly #pool: pg.Pool;
+  readonly #keys: Keys;
+
+  constructor(pool: pg.Pool, keys: Keys) {
+    this.#pool = pool;
+    this.#keys = keys;
+  }
+
+  async start(user: User): Promise<object> {
+    const { rows } = await this.#pool.query('insert into auth.sessions (user_id) values ($1) returning id', [user.id]);
+    return this.#present(user, (rows[0] as { id: string }).id, 0);
+  }
+
+  /**
+   * Rotates the token. The current token's parent still works, since its reply may have been lost, and so
+   * does any older one for ten seconds. Later reuse means that the token was copied, and ends the session.
+   */
+  async refresh(token: string): Promise<object> {
+    const [sessionId = '', generation = ''] = token.split('.');
+    const [given, expected] = [Buffer.from(token), Buffer.from(this.#refreshToken(sessionId, Number(generation)))];
+    if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+      throw new AuthRefusal('refresh_token_not_found');
+    }
+
+    // A token ahead of its session comes from after a restored backup, and is honoured.
+    const { rows } = await this.#pool.query<User & { generation: number; acceptable: boolean }>(
+      `with previous as (select * from auth.sessions where id = $1 for update)
+       update auth.sessions s set
+         generation = greatest(s.generation, $2 + 1),
+         rotated_at = case when $2 >= s.generation then now() else s.rotated_at end
+       from previous, auth.users u where s.id = previous.id and u.id = s.user_id
+       returning u.*, s.generation,
+         $2 >= previous.generation - 1 or previous.rotated_at > now() - interval '10 seconds' as acceptable`,
+      [sessionId, Number(generation)],
+    );
+    if (!rows[0]) throw new AuthRefusal('refresh_token_not_found');
+
+    const { generation: current, acceptable, ...user } = rows[0];
+    if (!acceptable) {
+      await this.end(user.id, sessionId, 'local');
+      throw new AuthRefusal('refresh_token_already_used');
+    }
+    return this.#present(user, sessionId, current);
+  }
+
+  async authenticate(accessToken: string | undefined): Promise<{ user: User; claims: Claims }> {
+    if (!accessToken) throw new AuthRefusal('no_authorization');
+    const claims = await verifyAccessToken(this.#keys, accessToken).catch(() => {
+      throw new AuthRefusal('bad_jwt');
+    });
+    const { rows } = await this.#pool.query<User>(
+      'select u.* from auth.sessions s join auth.users u on u.id = s.user_id where s.id = $1',
+      [claims.session_id],
+    );
+    if (!rows[0]) throw new AuthRefusal('session_not_found');
+    return { user: rows[0], claims };
+  }
+
+  async end(userId: string, sessionId: string, scope: SignOutScope): Promise<void> {
+    await this.#pool.query(
+      `delete from auth.sessions
+       where user_id = $1 and case $3 when 'local' then id = $2 when 'others' then id <> $2 else true end`,
+      [userId, sessionId, scope],
+    );
+  }
+
+  #refreshToken(sessionId: string, generation: number): string {
+    const subject = `${sessionId}.${generation}`;
+    return `${subject}.${this.#keys.mac('refresh token', subject)}`;
+  }
+
+  async #present(user: User, sessionId: string, generation: number): Promise<object> {
+    const expiresAt = Math.floor(Date.now() / 1000) + accessTokenSeconds;
+    return {
+      access_token: await signAccessToken(this.#keys, user, sessionId, expiresAt),
+      token_type: 'bearer',
+      expires_in: accessTokenSeconds,
+      expires_at: expiresAt,
+      refresh_token: this.#refreshToken(sessionId, generation),
+      user: presentUser(user),
+    };
+  }
+}

@@ -1,0 +1,90 @@
+import pg from 'pg';
+import { logFailure } from '../log.ts';
+import { oldestMajor } from '../postgres/find-binaries.ts';
+import { messageOf, StartupError } from '../startup-error.ts';
+
+export type ApiRole = 'anon' | 'authenticated';
+
+export interface Caller {
+  role: ApiRole;
+  /** The token's claims as JSON, which `auth.uid()` reads. */
+  claims: string;
+}
+
+/** SQL to run as a caller. `$2` is its one parameter. */
+export interface CallerQuery {
+  name: string;
+  select: string;
+  from?: string;
+  readOnly: boolean;
+}
+
+export interface Database {
+  url: string;
+  /** The server's own connections, which row-level security does not bind. */
+  owner: pg.Pool;
+  queryAs: <Result>(caller: Caller, query: CallerQuery, parameter: string) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+function createPool(connectionString: string, max: number, setUp?: string): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    // Connections keep their query plans, which makes a warm one several times quicker.
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 8000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, though its types say void
+    onConnect: async (client) => setUp && client.query(setUp),
+  });
+  return pool.on('error', (error) => logFailure('lost a database connection', error));
+}
+
+async function checkServer(owner: pg.Pool): Promise<void> {
+  const { rows } = await owner.query<{ major: number; encoding: string }>(
+    "select current_setting('server_version_num')::int / 10000 as major, current_setting('server_encoding') as encoding",
+  );
+  for (const { major, encoding } of rows) {
+    if (major < oldestMajor) throw new Error(`it runs PostgreSQL ${major}, and ${oldestMajor} or newer is needed`);
+    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and UTF8 is needed`);
+  }
+}
+
+export async function openDatabase(url: string): Promise<Database> {
+  const owner = createPool(url, 6);
+  // A pool for each role lets a call be one round trip. The time limits are Supabase's.
+  const pools: Record<ApiRole, pg.Pool> = {
+    anon: createPool(url, 4, "set role anon; set statement_timeout = '3s'"),
+    authenticated: createPool(url, 12, "set role authenticated; set statement_timeout = '8s'"),
+  };
+
+  async function close(): Promise<void> {
+    await Promise.all([owner, ...Object.values(pools)].map((pool) => pool.end()));
+  }
+
+  async function queryAs<Result>(caller: Caller, query: CallerQuery, parameter: string): Promise<Result> {
+    const readOnly = query.readOnly ? ", set_config('transaction_read_only', 'on', true)" : '';
+    // The subquery runs before the select list does, and its settings end with the statement.
+    const text = `select ${query.select} as result
+      from (select set_config('request.jwt.claims', $1, true)${readOnly}) request ${query.from ?? ''}`;
+
+    // Not pool.query, which throws a connection away after every refusal.
+    const client = await pools[caller.role].connect();
+    const ignore = (): void => undefined;
+    client.on('error', ignore);
+    try {
+      const { rows } = await client.query({ name: query.name, text, values: [caller.claims, parameter] });
+      return (rows[0] as { result: Result }).result;
+    } finally {
+      client.off('error', ignore).release();
+    }
+  }
+
+  try {
+    await checkServer(owner);
+  } catch (error) {
+    await close();
+    throw new StartupError(`Cannot use the database: ${messageOf(error)}. Check DATABASE_URL.`);
+  }
+  return { url, owner, queryAs, close };
+}

@@ -1,0 +1,54 @@
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import type { Keys } from '../auth/keys.ts';
+import type { Mailer } from '../auth/mailer.ts';
+import { authRoutes } from '../auth/routes.ts';
+import type { Database } from '../database/database.ts';
+import type { Rpcs } from '../rpc/catalog.ts';
+import { rpcRoutes } from '../rpc/routes.ts';
+import { pageRoutes } from './pages.ts';
+
+export interface Services {
+  database: Database;
+  keys: Keys;
+  rpcs: Rpcs;
+  mailer: Mailer;
+  publicUrl: string;
+}
+
+export function createApp(services: Services): Hono {
+  const { database, keys, mailer, publicUrl } = services;
+  const app = new Hono();
+
+  // Callers prove themselves by token, never by cookie, so any origin may ask.
+  const anyOrigin = cors({ exposeHeaders: ['X-Supabase-Api-Version'], maxAge: 86_400 });
+  for (const api of ['/auth/v1/*', '/rest/v1/*']) {
+    app.use(api, anyOrigin, async (c, next) => {
+      if ((c.req.header('apikey') ?? c.req.query('apikey')) === keys.publishableKey) return next();
+      return c.json({ message: 'Invalid API key', hint: 'Send the key from /config.json as "apikey".' }, 401);
+    });
+  }
+  app.route('/auth/v1', authRoutes(services));
+  app.route('/rest/v1', rpcRoutes(services));
+
+  app.get('/config.json', (c) => {
+    const { host, origin } = new URL(c.req.url);
+    const config = {
+      // Behind a proxy the request is plain http, whatever the browser used.
+      supabaseUrl: host === new URL(publicUrl).host ? publicUrl : origin,
+      supabaseKey: keys.publishableKey,
+      publicUrl,
+      signInCodes: mailer.delivery,
+    };
+    return c.json(config, 200, { 'Cache-Control': 'no-cache' });
+  });
+
+  app.get('/healthz', (c) =>
+    database.owner.query('select').then(
+      () => c.json({ status: 'ok' }),
+      () => c.json({ status: 'database_unavailable' }, 503),
+    ),
+  );
+
+  return app.route('/', pageRoutes(publicUrl));
+}

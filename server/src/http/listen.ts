@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { messageOf, StartupError } from '../startup-error.ts';
+
+type Handler = (request: IncomingMessage, response: ServerResponse) => unknown;
+
+export interface Listening {
+  server: Server;
+  port: number;
+  answerWith: (handler: Handler) => void;
+  stop: () => Promise<void>;
+}
+
+function explain(error: unknown, host: string, port: number): string {
+  switch ((error as NodeJS.ErrnoException).code) {
+    case 'EADDRINUSE':
+      return `Port ${port} is already in use. Stop what is using it, or choose another with --port.`;
+    case 'EACCES':
+      return `This user may not listen on port ${port}. Choose one above 1023 with --port.`;
+    default:
+      return `Cannot listen on ${host} (${messageOf(error)}). Check --host.`;
+  }
+}
+
+/** Takes the port, and answers 503 until it is given a handler. */
+export async function listen(host: string, port: number): Promise<Listening> {
+  let handler: Handler = (_, response) => response.writeHead(503, { 'Retry-After': '1' }).end('Starting');
+  // A guest's connection stays open while they type, which saves a handshake when they join.
+  const server = createServer({ keepAliveTimeout: 60_000 }, (request, response) => handler(request, response));
+
+  try {
+    await once(server.listen({ host, port, backlog: 4096 }), 'listening');
+  } catch (error) {
+    throw new StartupError(explain(error, host, port));
+  }
+
+  return {
+    server,
+    port: (server.address() as AddressInfo).port,
+    answerWith: (ready) => (handler = ready),
+    // A request cut off here is safe to retry.
+    stop: () => {
+      server.close().closeAllConnections();
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { pino } from 'pino';
+import { messageOf } from './startup-error.ts';
+
+const log = pino({ base: null }, pino.destination({ dest: 2, sync: true }));
+
+/** Leaves out a database error's detail, which can quote a guest's row. */
+export function logFailure(what: string, error: unknown): void {
+  log.error({ reason: messageOf(error) }, what);
+}
+
+/** A line for the person at the terminal. */
+export function say(line: string): void {
+  process.stdout.write(`${line}\n`);
+}

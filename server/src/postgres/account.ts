@@ -1,0 +1,27 @@
+import { execa } from 'execa';
+import { StartupError } from '../startup-error.ts';
+
+export const isRoot = process.getuid?.() === 0;
+
+export interface Account {
+  uid: number;
+  gid: number;
+}
+
+async function lookUp(name: string): Promise<Account | undefined> {
+  const [uid, gid] = await Promise.all(['-u', '-g'].map((flag) => execa('id', [flag, name], { reject: false })));
+  return uid?.exitCode === 0 ? { uid: Number(uid.stdout), gid: Number(gid?.stdout) } : undefined;
+}
+
+/** PostgreSQL refuses to run as root, so root lends it a system account. Anyone else runs it as themselves. */
+export async function postgresAccount(): Promise<Account | undefined> {
+  if (!isRoot) return undefined;
+
+  const existing = await lookUp('postgres');
+  if (existing) return existing;
+
+  await execa('useradd', ['--system', '--no-create-home', '--shell', '/bin/false', 'postgres'], { reject: false });
+  const created = await lookUp('postgres');
+  if (created) return created;
+  throw new StartupError('PostgreSQL cannot run as root. Add a "postgres" account, or start as an ordinary user.');
+}

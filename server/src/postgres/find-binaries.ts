@@ -1,0 +1,50 @@
+import { realpath } from 'node:fs/promises';
+import { homedir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { execa } from 'execa';
+import { glob } from 'tinyglobby';
+import which from 'which';
+import { isRoot } from './account.ts';
+
+export const oldestMajor = 15;
+
+export interface Binaries {
+  folder: string;
+  major: number;
+}
+
+/** Where an install of our own goes. Root's home is closed to the account that PostgreSQL runs as. */
+export const ownInstallFolder = isRoot
+  ? '/opt/virtual-queue/postgresql'
+  : join(homedir(), '.local/share/virtual-queue/postgresql');
+
+const usualPlaces: Record<string, string> = {
+  '/usr/lib/postgresql': '*/bin/postgres',
+  '/usr': 'pgsql-*/bin/postgres',
+  '/opt/homebrew/opt': 'postgresql*/bin/postgres',
+  '/usr/local/opt': 'postgresql*/bin/postgres',
+  '/Applications/Postgres.app/Contents/Versions': '*/bin/postgres',
+  [ownInstallFolder]: 'bin/postgres',
+};
+
+async function installedFolders(): Promise<string[]> {
+  const found = await Promise.all([
+    which('postgres', { all: true, nothrow: true }).then((paths) => paths ?? []),
+    ...Object.entries(usualPlaces).map(([cwd, pattern]) => glob(pattern, { cwd, absolute: true })),
+  ]);
+  const programs = await Promise.all(found.flat().map((path) => realpath(path)));
+  return [...new Set(programs.map((path) => dirname(path)))];
+}
+
+async function inspect(folder: string): Promise<Binaries> {
+  const { stdout = '' } = await execa(join(folder, 'postgres'), ['--version'], { reject: false });
+  return { folder, major: Number(/\) (\d+)/.exec(stdout)?.[1] ?? 0) };
+}
+
+/** The given major version, since data opens only in the one that made it; otherwise the newest. */
+export async function findBinaries(major?: number, onlyIn?: string): Promise<Binaries | undefined> {
+  const installs = await Promise.all((onlyIn ? [onlyIn] : await installedFolders()).map(inspect));
+  return installs
+    .filter((install) => (major ? install.major === major : install.major >= oldestMajor))
+    .sort((a, b) => b.major - a.major)[0];
+}

@@ -1,0 +1,53 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Account } from './account.ts';
+
+export interface Installation {
+  binFolder: string;
+  account: Account | undefined;
+  logFile: string;
+}
+
+export interface Running {
+  child: ChildProcess;
+  /** Null when it was killed, or could not be started. */
+  exitCode: Promise<number | null>;
+}
+
+/** Runs one of PostgreSQL's programs on a cluster's folder. */
+export function runOnCluster(installation: Installation, program: string, folder: string, args: string[]): Running {
+  const { binFolder, account, logFile } = installation;
+  const log = openSync(logFile, 'a', 0o600);
+  const cluster = openSync(folder, 'r');
+  // The lent account may be shut out of a parent such as /root. An open handle gets it past
+  // that parent without loosening anyone's permissions.
+  const path = account && process.platform === 'linux' ? '/proc/self/fd/3' : folder;
+
+  const child = spawn(join(binFolder, program), ['-D', path, ...args], {
+    ...account,
+    cwd: '/',
+    env: { PATH: process.env.PATH, LC_ALL: 'C' },
+    stdio: ['ignore', log, log, cluster],
+    // Ctrl-C must reach the server alone, which then stops things in order.
+    detached: true,
+  });
+  closeSync(log);
+  closeSync(cluster);
+
+  const exitCode = once(child, 'exit').then(
+    ([code]) => code as number | null,
+    () => null,
+  );
+  return { child, exitCode };
+}
+
+/** Stops the program if this process dies without doing so, even by SIGKILL: the pipe then closes. */
+export function tieToThisProcess({ child, exitCode }: Running): void {
+  const watchdog = spawn('/bin/sh', ['-c', 'read _; kill -INT "$0"', String(child.pid)], {
+    stdio: ['pipe', 'ignore', 'ignore'],
+    detached: true,
+  });
+  void exitCode.then(() => watchdog.kill('SIGKILL'));
+}

@@ -1,0 +1,64 @@
+import type { IncomingMessage, Server } from 'node:http';
+import { WebSocketServer } from 'ws';
+import { identify } from '../auth/access-tokens.ts';
+import type { Keys } from '../auth/keys.ts';
+import type { Database } from '../database/database.ts';
+import { type Authorise, Connection } from './connection.ts';
+import { listenForBroadcasts } from './notifications.ts';
+import { Topics } from './topics.ts';
+
+const topicPrefix = 'realtime:';
+const largestFrame = 16 * 1024;
+const joinCheck = { name: 'can join', select: 'realtime.can_join($2)', readOnly: true };
+
+interface Options {
+  server: Server;
+  database: Database;
+  keys: Keys;
+}
+
+/** Private broadcast from the database to sockets. Returns the stop. */
+export async function startRealtime({ server, database, keys }: Options): Promise<() => Promise<void>> {
+  const topics = new Topics();
+  const connections = new Set<Connection>();
+
+  // The database's policies decide, as they do on Supabase.
+  const authorise: Authorise = async (topic, token) => {
+    const caller = await identify(keys, token).catch(() => undefined);
+    if (!caller || !topic.startsWith(topicPrefix)) return undefined;
+    const allowed = await database.queryAs<boolean>(caller, joinCheck, topic.slice(topicPrefix.length));
+    return allowed ? caller.expiresAt : undefined;
+  };
+
+  const sockets = new WebSocketServer({
+    server,
+    path: '/realtime/v1/websocket',
+    maxPayload: largestFrame,
+    verifyClient: ({ req }: { req: IncomingMessage }) =>
+      new URLSearchParams(req.url?.split('?')[1]).get('apikey') === keys.publishableKey,
+  });
+  sockets.on('connection', (socket) => {
+    const connection = new Connection(socket, topics, authorise);
+    connections.add(connection);
+    socket.on('close', () => connections.delete(connection));
+  });
+
+  const dropEveryone = (): void => sockets.clients.forEach((socket) => socket.terminate());
+  const stopListening = await listenForBroadcasts(database.url, {
+    onMessage: (topic, message) => topics.broadcast(topicPrefix + topic, message),
+    // Reconnecting makes each client read afresh.
+    onResumed: dropEveryone,
+  });
+
+  const timers = [
+    setInterval(() => connections.forEach((connection) => connection.checkAlive()), 30_000),
+    setInterval(() => connections.forEach((connection) => connection.endExpiredChannels(Date.now())), 1000),
+  ];
+
+  return async () => {
+    timers.forEach(clearInterval);
+    dropEveryone();
+    sockets.close();
+    await stopListening();
+  };
+}

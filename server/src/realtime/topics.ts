@@ -1,0 +1,31 @@
+import type { WebSocket } from 'ws';
+
+/** A client this far behind has stopped reading. It is dropped, and reads afresh when it comes back. */
+const mostBuffered = 1024 * 1024;
+
+export function sendText(socket: WebSocket, frame: Buffer | string): void {
+  if (socket.bufferedAmount > mostBuffered) socket.terminate();
+  else socket.send(frame, { binary: false });
+}
+
+/** Who is listening to what. */
+export class Topics {
+  readonly #listeners = new Map<string, Set<WebSocket>>();
+
+  add(topic: string, socket: WebSocket): void {
+    this.#listeners.set(topic, (this.#listeners.get(topic) ?? new Set()).add(socket));
+  }
+
+  remove(topic: string, socket: WebSocket): void {
+    const sockets = this.#listeners.get(topic);
+    if (sockets?.delete(socket) && sockets.size === 0) this.#listeners.delete(topic);
+  }
+
+  /** `message` is JSON already, and is encoded once for all listeners. */
+  broadcast(topic: string, message: string): void {
+    const sockets = this.#listeners.get(topic);
+    if (!sockets) return;
+    const frame = Buffer.from(`[null,null,${JSON.stringify(topic)},"broadcast",${message}]`);
+    for (const socket of sockets) sendText(socket, frame);
+  }
+}

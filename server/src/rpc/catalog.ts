@@ -1,0 +1,44 @@
+import pg from 'pg';
+import type { Database } from '../database/database.ts';
+
+export interface Rpc {
+  name: string;
+  /** Each argument's name and SQL type, in order. The first `required` have no default. */
+  args: [name: string, type: string][];
+  required: number;
+  returnsNothing: boolean;
+  readOnly: boolean;
+}
+
+export type Rpcs = Map<string, Rpc>;
+
+/** The public schema's functions. Who may run one is left to PostgreSQL. */
+export async function loadRpcs({ owner }: Pick<Database, 'owner'>): Promise<Rpcs> {
+  const { rows } = await owner.query<Rpc>(`
+    select
+      p.proname as name,
+      array(
+        select array[a.name, format_type(a.type, null)]
+        from unnest(p.proargnames, p.proargtypes::oid[]) a (name, type)
+      ) as args,
+      p.pronargs - p.pronargdefaults as required,
+      p.prorettype = 'void'::regtype as "returnsNothing",
+      p.provolatile <> 'v' as "readOnly"
+    from pg_proc p
+    where p.pronamespace = 'public'::regnamespace and p.prorettype in ('jsonb'::regtype, 'void'::regtype)`);
+  return new Map(rows.map((rpc) => [rpc.name, rpc]));
+}
+
+/** SQL that calls the function with the named arguments, taken from a JSON object. Undefined if they do not fit. */
+export function callWith(rpc: Rpc, names: string[]): { name: string; select: string; from: string } | undefined {
+  const isGiven = rpc.args.map(([name]) => names.includes(name));
+  const given = rpc.args.filter((_, index) => isGiven[index]).map(([name, type]) => [pg.escapeIdentifier(name), type]);
+  if (given.length < names.length || isGiven.slice(0, rpc.required).includes(false)) return undefined;
+
+  const columns = given.map(([name, type]) => `${name} ${type}`).join(', ') || 'unused text';
+  return {
+    name: `${rpc.name} ${isGiven.map(Number).join('')}`,
+    select: `public.${pg.escapeIdentifier(rpc.name)}(${given.map(([name]) => `${name} => arg.${name}`).join(', ')})::text`,
+    from: `, json_to_record($2) arg (${columns})`,
+  };
+}

@@ -1,0 +1,73 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { type Context, Hono } from 'hono';
+import { errors as tokenErrors } from 'jose';
+import { bearerToken, identify } from '../auth/access-tokens.ts';
+import type { Services } from '../http/app.ts';
+import { largestBody, limitBody } from '../http/body-limit.ts';
+import { logFailure } from '../log.ts';
+import { callWith } from './catalog.ts';
+import { refusalFor, RpcRefusal } from './errors.ts';
+
+const worthCompressing = 4096;
+
+function argumentNames(body: string): string[] {
+  try {
+    const args: unknown = JSON.parse(body);
+    if (args && typeof args === 'object' && !Array.isArray(args)) return Object.keys(args);
+  } catch {
+    // Refused below, like any other body that is not an object.
+  }
+  throw new RpcRefusal(400, 'PGRST102', 'invalid_input', 'The body must be a JSON object of arguments.');
+}
+
+async function readArguments(c: Context): Promise<string> {
+  if (c.req.method === 'POST') return (await c.req.text()) || '{}';
+  return JSON.stringify({ ...c.req.query(), apikey: undefined });
+}
+
+async function reply(c: Context, json: string): Promise<Response> {
+  const headers = { 'Content-Type': 'application/json; charset=utf-8', 'Cache-Control': 'no-store' };
+  if (json.length < worthCompressing || !c.req.header('Accept-Encoding')?.includes('gzip')) {
+    return c.body(json, 200, headers);
+  }
+  return c.body(new Uint8Array(await promisify(gzip)(json)), 200, { ...headers, 'Content-Encoding': 'gzip' });
+}
+
+function refuse(error: Error, c: Context): Response {
+  if (!(error instanceof RpcRefusal)) logFailure('an RPC failed', error);
+  const { body, status } = error instanceof RpcRefusal ? error : new RpcRefusal(503, 'PGRST000', 'unavailable');
+  return c.json(body, status);
+}
+
+/** PostgREST's RPC route, and nothing else of it. */
+export function rpcRoutes({ database, keys, rpcs }: Services): Hono {
+  const tooLarge = new RpcRefusal(413, 'PGRST102', 'request_too_large', `The limit is ${largestBody} bytes.`);
+  const routes = new Hono().onError(refuse).use(limitBody(tooLarge));
+
+  routes.on(['GET', 'POST'], '/rpc/:name', async (c) => {
+    const caller = await identify(keys, bearerToken(c.req.header('Authorization'))).catch((error: unknown) => {
+      throw new RpcRefusal(401, error instanceof tokenErrors.JWTExpired ? 'PGRST303' : 'PGRST301', 'not_signed_in');
+    });
+
+    const args = await readArguments(c);
+    const rpc = rpcs.get(c.req.param('name'));
+    const call = rpc && callWith(rpc, argumentNames(args));
+    if (!call) {
+      const hint = rpc && `${rpc.name} takes ${rpc.args.map(([name]) => name).join(', ') || 'no arguments'}.`;
+      throw new RpcRefusal(404, 'PGRST202', rpc ? 'invalid_input' : 'unknown_function', undefined, hint);
+    }
+    if (c.req.method !== 'POST' && !rpc.readOnly) throw new RpcRefusal(405, '25006', 'invalid_input', 'Use POST.');
+
+    const result = await database
+      .queryAs<string | null>(caller, { ...call, readOnly: rpc.readOnly }, args)
+      .catch((error: unknown) => {
+        throw refusalFor(error, caller.role) ?? error;
+      });
+    return rpc.returnsNothing ? c.body(null, 204) : reply(c, result ?? 'null');
+  });
+
+  return routes.all('*', () => {
+    throw new RpcRefusal(404, 'PGRST125', 'unknown_function', 'This server answers only /rest/v1/rpc/<name>.');
+  });
+}

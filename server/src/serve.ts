@@ -1,0 +1,74 @@
+import { getRequestListener } from '@hono/node-server';
+import { reachableUrl } from './addresses.ts';
+import { createMailer } from './auth/mailer.ts';
+import { loadKeys } from './auth/keys.ts';
+import { openDatabase } from './database/database.ts';
+import { migrate } from './database/migrate.ts';
+import { allowOwners } from './database/owners.ts';
+import { startTimedWork } from './database/timed-work.ts';
+import { createApp } from './http/app.ts';
+import { listen } from './http/listen.ts';
+import { say } from './log.ts';
+import { startCluster } from './postgres/cluster.ts';
+import { startRealtime } from './realtime/realtime.ts';
+import { loadRpcs } from './rpc/catalog.ts';
+import type { Settings } from './settings.ts';
+
+export type Stop = () => Promise<void>;
+
+async function start(settings: Settings, onStop: (stop: Stop) => void): Promise<void> {
+  // The port comes first, since it is the quickest thing to find wrong.
+  const http = await listen(settings.host, settings.port);
+  onStop(http.stop);
+
+  let { databaseUrl } = settings;
+  if (databaseUrl === undefined) {
+    const cluster = await startCluster(settings.data, settings.postgresBin);
+    onStop(cluster.stop);
+    databaseUrl = cluster.url;
+    say(`Data is kept in ${settings.data}`);
+  }
+
+  const database = await openDatabase(databaseUrl);
+  onStop(database.close);
+  await migrate(database.owner);
+
+  const mailer = createMailer(settings);
+  // Only someone at this terminal can sign in while codes are printed, so nobody need be named.
+  const owners = settings.owners.length === 0 && mailer.delivery === 'terminal' ? ['*'] : settings.owners;
+  const [keys, rpcs] = await Promise.all([loadKeys(database), loadRpcs(database), allowOwners(database, owners)]);
+
+  onStop(await startRealtime({ server: http.server, database, keys }));
+  onStop(startTimedWork(database));
+
+  const localUrl = reachableUrl(settings.host, http.port);
+  const publicUrl = settings.publicUrl ?? localUrl;
+  http.answerWith(getRequestListener(createApp({ database, keys, rpcs, mailer, publicUrl }).fetch));
+  onStop(http.stop);
+
+  if (owners.length === 0) say('Nobody may create a business until you name them with --owners.');
+  if (mailer.delivery === 'terminal') say('No mail server is set, so sign-in codes will be printed here.');
+  if (settings.publicUrl) say(`QR codes point at ${publicUrl}`);
+  else if (/\/\/(127\.|localhost|\[::1\])/.test(localUrl)) {
+    say('Only this computer can connect. To try a phone on your Wi-Fi: npm start -- --host 0.0.0.0');
+  }
+  say(`Ready at ${localUrl}`);
+}
+
+/** Starts everything, and undoes what it started if any part fails. */
+export async function serve(settings: Settings): Promise<Stop> {
+  const stops: Stop[] = [];
+  let stopped = Promise.resolve();
+  const stopAll: Stop = () => {
+    for (const stop of stops.splice(0)) stopped = stopped.then(stop);
+    return stopped;
+  };
+
+  try {
+    await start(settings, (stop) => stops.unshift(stop));
+  } catch (error) {
+    await stopAll();
+    throw error;
+  }
+  return stopAll;
+}

@@ -1,0 +1,79 @@
+import { resolve } from 'node:path';
+import { type Command, Option } from 'commander';
+import * as v from 'valibot';
+import { emailAddress } from './auth/typed-input.ts';
+import { StartupError } from './startup-error.ts';
+
+const options = [
+  new Option('--port <number>', 'port to listen on; 0 picks a free one').env('VQ_PORT').default('8080'),
+  new Option('--data <folder>', 'where the database is kept').env('VQ_DATA').default('data'),
+  new Option('--host <address>', 'address to listen on; 0.0.0.0 lets phones on your network in')
+    .env('VQ_HOST')
+    .default('127.0.0.1'),
+  new Option('--public-url <url>', 'the address that guests use, and that QR codes hold').env('VQ_PUBLIC_URL'),
+  new Option('--owners <list>', 'emails that may create a business, separated by commas; * for anyone').env(
+    'VQ_OWNERS',
+  ),
+  new Option('--smtp-url <url>', 'mail server for sign-in codes; without one they are printed here').env('SMTP_URL'),
+  new Option('--mail-from <address>', 'sender of sign-in mail').env('MAIL_FROM'),
+  new Option('--database-url <url>', 'an existing PostgreSQL database, in place of the private one').env(
+    'DATABASE_URL',
+  ),
+  new Option('--postgres-bin <folder>', "the folder of PostgreSQL's programs, in place of a search").env(
+    'VQ_POSTGRES_BIN',
+  ),
+];
+
+function urlWith(protocol: RegExp, example: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check((url) => URL.canParse(url) && protocol.test(url), `must look like ${example}`),
+  );
+}
+
+const portRule = 'must be a number from 0 to 65535';
+
+const settingsSchema = v.object({
+  port: v.pipe(v.optional(v.string(), ''), v.digits(portRule), v.transform(Number), v.maxValue(65535, portRule)),
+  data: v.pipe(
+    v.optional(v.string(), ''),
+    v.nonEmpty('must name a folder'),
+    v.transform((folder) => resolve(folder)),
+  ),
+  host: v.pipe(v.optional(v.string(), ''), v.nonEmpty('must name an address')),
+  publicUrl: v.optional(
+    v.pipe(
+      urlWith(/^https?:\/\/[^/?#]+\/?$/i, 'https://queue.example.com, with no path'),
+      v.transform((url) => new URL(url).origin),
+    ),
+  ),
+  owners: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((list) => list.split(/[,;،\s]+/).filter(Boolean)),
+      v.array(v.union([v.literal('*'), emailAddress], 'must be email addresses separated by commas, or *')),
+    ),
+    '',
+  ),
+  smtpUrl: v.optional(urlWith(/^smtps?:/, 'smtps://user:password@mail.example.com')),
+  mailFrom: v.optional(v.string()),
+  databaseUrl: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
+  postgresBin: v.optional(v.string()),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export function addSettingOptions(command: Command): Command {
+  return options.reduce((withOptions, option) => withOptions.addOption(option), command);
+}
+
+export function parseSettings(given: Record<string, string>): Settings {
+  // A variable set to nothing counts as unset.
+  const trimmed = Object.entries(given).map(([name, value]) => [name, value.trim() || undefined]);
+  const result = v.safeParse(settingsSchema, Object.fromEntries(trimmed));
+  if (result.success) return result.output;
+
+  const [issue] = result.issues;
+  const option = options.find((candidate) => candidate.attributeName() === issue.path?.[0].key);
+  throw new StartupError(`${option?.long} (${option?.envVar}) ${issue.message}.`);
+}

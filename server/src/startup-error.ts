@@ -1,0 +1,7 @@
+/** A reason that the server cannot start, worded as one line for whoever started it. */
+export class StartupError extends Error {}
+
+export function messageOf(error: unknown): string {
+  const cause = error instanceof AggregateError ? (error.errors[0] as unknown) : error;
+  return cause instanceof Error ? cause.message : String(cause);
+}

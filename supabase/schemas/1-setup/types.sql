@@ -1,0 +1,16 @@
+create type public.locale as enum ('en', 'ar');
+create type public.queue_state as enum ('open', 'paused', 'closed');
+create type public.staff_role as enum ('owner', 'staff');
+create type public.device_platform as enum ('ios', 'android', 'web');
+create type public.ticket_source as enum ('qr', 'remote', 'walk_in');
+create type public.ticket_state as enum ('waiting', 'called', 'served', 'no_show', 'left', 'removed');
+
+-- Set when a timer ended the ticket, and no person did.
+create type public.close_reason as enum ('grace_expired', 'day_ended');
+
+create type public.ticket_action as enum (
+  'joined', 'updated', 'called', 'called_again', 'skipped', 'arrived',
+  'served', 'no_show', 'left', 'removed', 'brought_back'
+);
+
+create type private.alert_kind as enum ('almost_your_turn', 'your_turn');

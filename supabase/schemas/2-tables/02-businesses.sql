@@ -1,0 +1,10 @@
+create table public.businesses (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references public.profiles,
+  name text not null,
+  created_at timestamptz not null
+);
+
+create index on public.businesses (owner_id);
+
+alter table public.businesses enable row level security;

@@ -1,0 +1,31 @@
+-- A branch's row is also its lock: every change to its queue holds it.
+create table public.branches (
+  id uuid primary key default gen_random_uuid(),
+  business_id uuid not null references public.businesses on delete cascade,
+  name_en text,
+  name_ar text,
+  lat double precision,
+  lng double precision,
+  timezone text not null default 'UTC',
+  hours jsonb not null default '{
+    "mon": ["00:00", "00:00"], "tue": ["00:00", "00:00"], "wed": ["00:00", "00:00"],
+    "thu": ["00:00", "00:00"], "fri": ["00:00", "00:00"], "sat": ["00:00", "00:00"],
+    "sun": ["00:00", "00:00"]
+  }',
+  service_minutes integer not null default 10,
+  grace_minutes integer not null default 5,
+  busy_threshold integer not null default 10,
+  remote_join boolean not null default true,
+  queue_state public.queue_state not null default 'open',
+  join_code text not null unique,
+  created_at timestamptz not null,
+  -- Rises with every published change, so clients can tell newer from older.
+  version bigint not null default 0,
+  numbering_day date not null default '-infinity',
+  last_number integer not null default 0,
+  check (name_en is not null or name_ar is not null)
+) with (fillfactor = 50);
+
+create index on public.branches (business_id);
+
+alter table public.branches enable row level security;

@@ -1,0 +1,13 @@
+-- Those who may watch, act on and be alerted about a ticket: its guest, and whoever opened its link.
+create table public.ticket_holders (
+  ticket_id uuid not null references public.tickets on delete cascade,
+  user_id uuid not null references auth.users on delete cascade,
+  platform public.device_platform,
+  device_token text,
+  added_at timestamptz not null,
+  primary key (ticket_id, user_id)
+);
+
+create index on public.ticket_holders (user_id);
+
+alter table public.ticket_holders enable row level security;

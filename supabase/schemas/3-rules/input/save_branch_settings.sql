@@ -1,0 +1,42 @@
+-- The one place where a branch's settings are checked.
+create function private.save_branch_settings(branch public.branches, changes jsonb) returns public.branches
+language plpgsql set search_path = '' as $$
+declare
+  field text;
+  typed text;
+begin
+  perform private.require_fields(changes, '{
+    name_en, name_ar, lat, lng, timezone, hours, service_minutes, grace_minutes, busy_threshold,
+    remote_join, queue_state
+  }');
+
+  for field, typed in select * from jsonb_each_text(changes) loop
+    case field
+      when 'name_en' then branch.name_en := private.parse_text(typed, 80, 'branch_name_too_long');
+      when 'name_ar' then branch.name_ar := private.parse_text(typed, 80, 'branch_name_too_long');
+      when 'lat' then branch.lat := private.parse_coordinate(typed, 90);
+      when 'lng' then branch.lng := private.parse_coordinate(typed, 180);
+      when 'timezone' then branch.timezone := private.parse_timezone(typed);
+      when 'hours' then branch.hours := private.parse_hours(changes -> field);
+      when 'service_minutes' then branch.service_minutes := private.parse_number(typed, 1, 240, 'invalid_service_minutes');
+      when 'grace_minutes' then branch.grace_minutes := private.parse_number(typed, 1, 30, 'invalid_grace_minutes');
+      when 'busy_threshold' then branch.busy_threshold := private.parse_number(typed, 1, 5000, 'invalid_busy_threshold');
+      when 'remote_join' then branch.remote_join := private.parse_choice(typed, '{true,false}', 'invalid_input');
+      when 'queue_state' then branch.queue_state := private.parse_choice(typed, '{open,paused,closed}', 'invalid_queue_state');
+    end case;
+  end loop;
+
+  if branch.name_en is null and branch.name_ar is null then
+    raise 'branch_name_required';
+  elsif (branch.lat is null) <> (branch.lng is null) then
+    raise 'invalid_location';
+  end if;
+
+  update public.branches b set
+    name_en = branch.name_en, name_ar = branch.name_ar, lat = branch.lat, lng = branch.lng,
+    timezone = branch.timezone, hours = branch.hours, service_minutes = branch.service_minutes,
+    grace_minutes = branch.grace_minutes, busy_threshold = branch.busy_threshold,
+    remote_join = branch.remote_join, queue_state = branch.queue_state
+  where b.id = branch.id;
+  return branch;
+end $$;

@@ -1,0 +1,16 @@
+-- The mean time from call to close over the last 20 served, once there are 5.
+create function private.measure_service(line_id uuid) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+begin
+  update public.lines l set measured_service_minutes = (
+    select avg(extract(epoch from recent.took)) / 60
+    from (
+      select t.closed_at - t.called_at as took from public.tickets t
+      where t.line_id = line_id and t.state = 'served' and t.close_reason is null and t.replaced_by is null
+      order by t.closed_at desc limit 20
+    ) recent
+    having count(*) >= 5
+  )
+  where l.id = line_id;
+end $$;

@@ -1,0 +1,18 @@
+-- For staff: the venue, with its settings and join code.
+create function private.branch_reply(branch_id uuid) returns jsonb
+language plpgsql stable set search_path = '' as $$
+declare
+  branch public.branches;
+begin
+  select * into branch from public.branches b where b.id = branch_id;
+  return private.venue_reply(branch) || jsonb_build_object(
+    'business_id', branch.business_id,
+    'business_name', (select z.name from public.businesses z where z.id = branch.business_id),
+    'role', private.role_at(branch.id),
+    'service_minutes', branch.service_minutes,
+    'grace_minutes', branch.grace_minutes,
+    'busy_threshold', branch.busy_threshold,
+    'join_code', branch.join_code,
+    'created_at', branch.created_at
+  );
+end $$;

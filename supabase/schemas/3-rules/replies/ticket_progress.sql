@@ -1,0 +1,16 @@
+-- The part of a ticket that changes as it moves along. Nothing here is personal.
+create function private.ticket_progress(ticket public.tickets) returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return jsonb_build_object(
+    'id', ticket.id,
+    'state', ticket.state,
+    'close_reason', ticket.close_reason,
+    'counter_id', ticket.counter_id,
+    'on_my_way_at', ticket.on_my_way_at,
+    'called_at', ticket.called_at,
+    'grace_deadline', ticket.grace_deadline,
+    'arrived_at', ticket.arrived_at,
+    'closed_at', ticket.closed_at
+  );
+end $$;

@@ -1,0 +1,27 @@
+-- Null for no ticket. Only a holder is given the secret.
+create function private.ticket_reply(ticket_id uuid) returns jsonb
+language plpgsql stable set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  ticket public.tickets;
+  branch public.branches;
+  rank integer;
+begin
+  select * into ticket from public.tickets t where t.id = ticket_id;
+  if not found then
+    return null;
+  end if;
+  select * into branch from public.branches b where b.id = ticket.branch_id;
+  if ticket.state = 'waiting' then
+    select o.position into rank from private.calling_order(ticket.line_id) o where o.ticket_id = ticket.id;
+  end if;
+
+  return private.ticket_fields(ticket) || jsonb_build_object(
+    'position', rank,
+    'wait_minutes', case when rank is not null then private.wait_minutes(ticket.line_id, rank) end,
+    'secret', case when private.holds(ticket.id) then ticket.secret end,
+    'venue', private.venue_heading(branch),
+    'version', branch.version,
+    'server_time', private.now()
+  );
+end $$;

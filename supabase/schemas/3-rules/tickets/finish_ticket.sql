@@ -1,0 +1,17 @@
+-- The caller publishes, so that many endings can share one broadcast.
+create function private.finish_ticket(ticket_id uuid, outcome public.ticket_state, reason public.close_reason default null)
+returns void
+language plpgsql set search_path = '' as $$
+declare
+  ticket public.tickets;
+begin
+  update public.tickets t set state = outcome, close_reason = reason, closed_at = private.now(), grace_deadline = null
+  where t.id = ticket_id
+  returning * into ticket;
+
+  if outcome = 'served' then
+    perform private.measure_service(ticket.line_id);
+  end if;
+  perform private.drop_unsent_alerts(ticket.id);
+  perform private.record_change(ticket, outcome::text::public.ticket_action);
+end $$;

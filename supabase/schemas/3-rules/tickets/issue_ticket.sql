@@ -1,0 +1,38 @@
+-- Puts a draft at the back of a line. Staff may add walk-ins whatever the hours, state or cap.
+create function private.issue_ticket(branch public.branches, line_id uuid, draft public.tickets) returns void
+language plpgsql set search_path = '' as $$
+declare
+  moment timestamptz := private.now();
+  line public.lines := private.find_line(branch.id, line_id);
+  shift_day date := private.open_shift_day(branch, moment);
+  day date := coalesce(shift_day, private.local_day(branch, moment));
+  waiting integer := private.waiting_count(line.id);
+  refusal text := private.join_refusal(branch, line, shift_day is not null, waiting);
+  ticket public.tickets;
+begin
+  if draft.source <> 'walk_in' and refusal is not null then
+    raise '%', refusal;
+  elsif draft.source = 'remote' then
+    perform private.require_remote_room(branch, line);
+  end if;
+
+  insert into public.tickets (
+    id, branch_id, line_id, guest_id, number, service_day, place, display_name, party_size, note, locale,
+    source, quoted_position, quoted_minutes, secret, joined_at, expires_at
+  ) values (
+    draft.id, branch.id, line.id, draft.guest_id, private.take_number(branch, day), day, branch.version + 1,
+    draft.display_name, draft.party_size, draft.note, draft.locale,
+    draft.source, waiting + 1, private.wait_minutes(line.id, waiting + 1), private.random_secret(),
+    moment, private.ticket_expiry(branch, day, moment)
+  ) returning * into ticket;
+
+  if ticket.guest_id is not null then
+    insert into public.ticket_holders (ticket_id, user_id, added_at) values (ticket.id, ticket.guest_id, moment);
+  end if;
+  if ticket.quoted_position <= ticket.alert_at_ahead then
+    perform private.queue_almost_alerts(line.id);
+  end if;
+  perform private.record_change(ticket, 'joined');
+  -- Nobody ahead has moved, so the line is not told.
+  perform private.publish(branch.id);
+end $$;

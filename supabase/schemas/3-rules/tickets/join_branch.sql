@@ -1,0 +1,21 @@
+-- A guest's join, by code or remotely. Rejoining gives the ticket they already hold.
+create function private.join_branch(branch_id uuid, line_id uuid, draft public.tickets, request_id text)
+returns jsonb
+language plpgsql set search_path = '' as $$
+declare
+  branch public.branches := private.lock_branch(branch_id);
+  held uuid;
+  request record;
+begin
+  if branch.id is null then
+    raise 'venue_not_found';
+  end if;
+  draft.guest_id := private.require_user();
+  held := private.active_ticket_of(draft.guest_id, branch.id);
+
+  request := private.claim_request(request_id, 'join', branch.id, coalesce(held, draft.id));
+  if held is null and not request.is_repeat then
+    perform private.issue_ticket(branch, line_id, draft);
+  end if;
+  return private.ticket_reply(request.result_id);
+end $$;

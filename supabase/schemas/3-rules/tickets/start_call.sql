@@ -1,0 +1,32 @@
+-- Calls a waiting guest, or a called one again. Either way a fresh grace period starts.
+create function private.start_call(ticket public.tickets, counter_id uuid) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  moment timestamptz := private.now();
+  first_call boolean := ticket.state = 'waiting';
+  out_of_turn boolean := first_call and ticket.id <> (select o.ticket_id from private.calling_order(ticket.line_id, 1) o);
+begin
+  if counter_id is not null
+    and not exists (select from public.counters c where c.id = counter_id and c.branch_id = ticket.branch_id)
+  then
+    raise 'counter_not_found';
+  end if;
+
+  update public.tickets t set
+    state = 'called', counter_id = counter_id, called_at = moment, arrived_at = null,
+    grace_deadline = moment + (select make_interval(mins => b.grace_minutes) from public.branches b where b.id = t.branch_id)
+  where t.id = ticket.id
+  returning * into ticket;
+
+  insert into private.recent_callers (line_id, user_id, counter_id, called_at)
+  values (ticket.line_id, auth.uid(), counter_id, moment)
+  on conflict on constraint recent_callers_caller do update set called_at = moment;
+
+  perform private.drop_unsent_alerts(ticket.id);
+  insert into private.alerts (ticket_id, kind, created_at) values (ticket.id, 'your_turn', moment);
+  perform private.record_change(
+    ticket, case when first_call then 'called' else 'called_again' end::public.ticket_action, out_of_turn
+  );
+  perform private.publish(ticket.branch_id, array[ticket.line_id]);
+end $$;

@@ -1,0 +1,41 @@
+-- Everything that time alone causes. The host runs it every second.
+create function private.run_timed_work() returns void
+language plpgsql set search_path = '' as $$
+declare
+  moment timestamptz := private.now();
+  due_branch_id uuid;
+  ticket public.tickets;
+  moved_lines uuid[];
+begin
+  -- In id order, so that two runs cannot deadlock.
+  for due_branch_id in
+    select t.branch_id from public.tickets t where t.grace_deadline <= moment
+    union
+    select t.branch_id from public.tickets t where t.closed_at is null and t.expires_at <= moment
+    order by 1
+  loop
+    perform private.lock_branch(due_branch_id);
+    moved_lines := '{}';
+
+    for ticket in
+      select * from public.tickets t
+      where t.branch_id = due_branch_id and t.closed_at is null
+        and coalesce(t.grace_deadline, t.expires_at) <= moment
+    loop
+      if ticket.state = 'waiting' then
+        perform private.finish_ticket(ticket.id, 'removed', 'day_ended');
+        moved_lines := array_remove(moved_lines, ticket.line_id) || ticket.line_id;
+      elsif ticket.arrived_at is null then
+        perform private.finish_ticket(ticket.id, 'no_show', 'grace_expired');
+      else
+        -- They came, and staff never closed the ticket.
+        perform private.finish_ticket(ticket.id, 'served', 'day_ended');
+      end if;
+    end loop;
+
+    continue when not found;
+    perform private.publish(due_branch_id, moved_lines);
+  end loop;
+
+  delete from private.requests r where r.created_at < moment - interval '24 hours';
+end $$;

@@ -1,0 +1,62 @@
+-- An outcome never changes, so a ticket ended by mistake is replaced by one with the same number, holders,
+-- link and place. `state` is 'waiting', or 'served' for a called guest who did come.
+create function public.bring_back(ticket_id uuid, state text default 'waiting', request_id text default null)
+returns jsonb
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  ended public.tickets := private.lock_ticket_as('staff', ticket_id);
+  as_served boolean := private.parse_choice(state, '{waiting,served}', 'invalid_outcome') = 'served';
+  request record := private.claim_request(request_id, 'bring_back', ticket_id, gen_random_uuid());
+  branch public.branches;
+  fresh public.tickets := ended;
+begin
+  if request.is_repeat then
+    return private.ticket_reply(request.result_id);
+  elsif ended.closed_at is null or ended.replaced_by is not null or exists (
+    select from public.ticket_holders h
+    where h.ticket_id = ticket_id and private.active_ticket_of(h.user_id, ended.branch_id) is not null
+  ) then
+    raise 'guest_already_back';
+  elsif ended.closed_at <= private.bring_back_since() then
+    raise 'too_late_to_bring_back';
+  elsif as_served and ended.called_at is null then
+    raise 'ticket_not_called';
+  end if;
+
+  select * into branch from public.branches b where b.id = ended.branch_id;
+  fresh.id := request.result_id;
+  fresh.state := 'waiting';
+  fresh.close_reason := null;
+  fresh.closed_at := null;
+  fresh.service_day := greatest(ended.service_day, private.open_shift_day(branch, private.now()));
+  fresh.expires_at := private.ticket_expiry(branch, fresh.service_day, private.now());
+  if not as_served then
+    fresh.counter_id := null;
+    fresh.called_at := null;
+    fresh.arrived_at := null;
+    fresh.on_my_way_at := null;
+  end if;
+  -- Numbering may have restarted, and given this number to someone else.
+  if exists (select from public.tickets t where t.branch_id = branch.id and t.number = ended.number and t.closed_at is null) then
+    fresh.number := private.take_number(branch, fresh.service_day);
+  end if;
+
+  update public.tickets t set secret = null where t.id = ticket_id;
+  insert into public.tickets values (fresh.*);
+  update public.tickets t set replaced_by = fresh.id where t.id = ticket_id returning * into ended;
+  insert into public.ticket_holders
+  select fresh.id, h.user_id, h.platform, h.device_token, h.added_at from public.ticket_holders h
+  where h.ticket_id = ticket_id;
+
+  perform private.record_change(ended, 'brought_back');
+  if as_served then
+    perform private.finish_ticket(fresh.id, 'served');
+  elsif ended.state = 'served' then
+    perform private.measure_service(ended.line_id);
+  end if;
+  perform private.publish(branch.id, array[fresh.line_id]);
+  return private.ticket_reply(fresh.id);
+end $$;
+
+grant execute on function public.bring_back to authenticated;

@@ -1,0 +1,13 @@
+create function public.call_again(ticket_id uuid, request_id text default null) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  ticket public.tickets := private.lock_ticket_as('staff', ticket_id);
+begin
+  if private.is_new_request(request_id, 'call_again', ticket_id) then
+    perform private.require_state(ticket, 'called');
+    perform private.start_call(ticket, ticket.counter_id);
+  end if;
+  return private.ticket_reply(ticket_id);
+end $$;
+
+grant execute on function public.call_again to authenticated;

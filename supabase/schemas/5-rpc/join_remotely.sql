@@ -1,0 +1,12 @@
+create function public.join_remotely(
+  branch_id uuid, display_name text, party_size text default '1', note text default null,
+  line_id uuid default null, locale text default null, request_id text default null
+) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  return private.join_branch(
+    branch_id, line_id, private.draft_ticket('remote', display_name, party_size, note, locale), request_id
+  );
+end $$;
+
+grant execute on function public.join_remotely to authenticated;

@@ -1,0 +1,23 @@
+-- Staff may change what the console shows: the queue's state and remote joins. The rest is for owners.
+create function public.update_branch(branch_id uuid, changes jsonb, request_id text default null) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.lock_branch_as('staff', branch_id);
+begin
+  if jsonb_typeof(changes) = 'object' and changes - '{queue_state,remote_join}'::text[] <> '{}' then
+    perform private.allow_if(private.role_at(branch_id) = 'owner');
+  end if;
+
+  if private.is_new_request(request_id, 'update_branch', branch_id) then
+    branch := private.save_branch_settings(branch, changes);
+    if changes ?| '{hours,timezone}' then
+      update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.joined_at)
+      where t.branch_id = branch_id and t.closed_at is null;
+    end if;
+    perform private.publish(branch_id, array(select l.id from public.lines l where l.branch_id = branch_id));
+  end if;
+  return private.branch_reply(branch_id);
+end $$;
+
+grant execute on function public.update_branch to authenticated;

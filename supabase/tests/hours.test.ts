@@ -1,0 +1,112 @@
+import { describe, expect, test } from 'vitest';
+import { everyDay } from '../../test-support/hours.ts';
+import { clock, newVenue, runTimedWork } from './support/world.ts';
+
+async function openAt(venue, moments) {
+  const open = [];
+  for (const moment of moments) {
+    await clock.set(moment);
+    open.push((await venue.status()).status !== 'closed');
+  }
+  return open;
+}
+
+const riyadh = (...times) => newVenue({ timezone: 'Asia/Riyadh', hours: everyDay(...times) });
+const at = (day, time) => `2027-01-0${day}T${time}+03:00`;
+const goTo = (day, time) => clock.set(at(day, time)).then(runTimedWork);
+
+describe('hours', () => {
+  test('are the branch’s local ones, from the open up to the close', async () => {
+    const moments = ['08:59:59', '09:00', '16:59:59', '17:00'].map((time) => at(5, time));
+    expect(await openAt(await riyadh('09:00', '17:00'), moments)).toEqual([false, true, true, false]);
+  });
+
+  test('may be split', async () => {
+    const moments = ['12:59', '13:00', '16:00', '21:00'].map((time) => at(5, time));
+    const venue = await riyadh('09:00', '13:00', '16:00', '21:00');
+    expect(await openAt(venue, moments)).toEqual([true, false, true, false]);
+  });
+
+  test('run past midnight into a day that is itself closed', async () => {
+    const venue = await newVenue({ timezone: 'Asia/Riyadh', hours: { tue: ['13:00', '02:00'] } });
+    const moments = [at(5, '01:00'), at(5, '23:00'), at(6, '01:59'), at(6, '02:00'), at(6, '14:00')];
+    expect(await openAt(venue, moments)).toEqual([false, true, true, false, false]);
+    expect(new Date((await venue.status()).opens_at)).toEqual(new Date('2027-01-12T13:00+03:00'));
+  });
+
+  test('leave no gap in an all-day branch when the clocks change', async () => {
+    const venue = await newVenue({ timezone: 'Africa/Cairo' });
+    const moments = ['04-29T21:59:59', '04-29T22:00', '04-29T22:30', '10-28T20:30', '10-28T21:30', '10-28T22:00'];
+    expect(await openAt(venue, moments.map((moment) => `2027-${moment}Z`))).toEqual(Array(6).fill(true));
+  });
+});
+
+describe('numbers', () => {
+  test('restart at local midnight in an all-day branch, stepping over those in use', async () => {
+    await goTo(5, '23:50');
+    const venue = await riyadh('00:00', '00:00');
+    const [first] = await venue.fill(2);
+    await venue.close(first, 'removed');
+    await goTo(6, '00:00');
+    await venue.fill(2);
+    expect(await venue.order()).toEqual([2, 1, 3]);
+  });
+
+  test('never restart in the middle of a shift', async () => {
+    const venue = await riyadh('13:00', '02:00');
+    await goTo(5, '23:50');
+    await venue.close(await venue.join(), 'removed');
+    await goTo(6, '01:00');
+    expect(await venue.close(await venue.join(), 'removed')).toMatchObject({ number: 2 });
+    await goTo(6, '13:00');
+    expect(await venue.join()).toMatchObject({ number: 1 });
+  });
+
+  test('count a walk-in outside hours in the current local day', async () => {
+    const venue = await riyadh('09:00', '17:00');
+    await goTo(5, '10:00');
+    await venue.close(await venue.join(), 'removed');
+    await goTo(6, '08:00');
+    await venue.walkIn();
+    await goTo(6, '09:00');
+    await venue.join();
+    expect(await venue.order()).toEqual([1, 2]);
+  });
+});
+
+describe('a ticket left waiting', () => {
+  test('outlasts the close and a split day’s break, and expires when the next day opens', async () => {
+    const venue = await riyadh('09:00', '13:00', '16:00', '21:00');
+    await goTo(5, '12:00');
+    const ticket = await venue.join();
+    await goTo(6, '08:59:59');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'waiting', venue: { in_hours: false } });
+    await goTo(6, '09:00');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'removed', close_reason: 'day_ended' });
+  });
+
+  test.each([
+    ['the branch never closes', everyDay('00:00', '00:00')],
+    ['the next day is closed', { tue: ['09:00', '17:00'] }],
+  ])('expires after 24 hours when %s', async (_, hours) => {
+    const venue = await newVenue({ timezone: 'Asia/Riyadh', hours });
+    await goTo(5, '12:00');
+    const ticket = await venue.join();
+    await goTo(6, '11:59:59');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'waiting' });
+    await goTo(6, '12:00');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'removed', close_reason: 'day_ended' });
+  });
+
+  test('follows new hours, but never an opening that has already passed', async () => {
+    const venue = await riyadh('00:00', '00:00');
+    await goTo(5, '23:00');
+    const ticket = await venue.join();
+    await goTo(6, '01:00');
+    await venue.update({ hours: everyDay('00:30', '03:00', '09:00', '17:00') });
+    await goTo(6, '08:59');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'waiting' });
+    await goTo(6, '09:00');
+    expect(await venue.read(ticket)).toMatchObject({ state: 'removed' });
+  });
+});

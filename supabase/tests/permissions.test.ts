@@ -1,0 +1,187 @@
+import { describe, expect, test } from 'vitest';
+import { newScene } from './support/scene.ts';
+import { clock, everything, newAccount, newGuest, newVenue, refusalOf, signedOut, sql } from './support/world.ts';
+
+const roles = ['signedOut', 'guest', 'unverified', 'holder', 'outsider', 'staff', 'owner'];
+const signedIn = roles.slice(1);
+const team = ['staff', 'owner'];
+
+/** Who may call what. An outsider owns another business; a holder holds the ticket in question. */
+const allowed = {
+  add_walk_in: team,
+  bring_back: team,
+  call_again: team,
+  call_next: team,
+  call_ticket: team,
+  close_ticket: team,
+  create_business: ['outsider', ...team],
+  get_console: team,
+  get_ticket: ['holder', ...team],
+  get_venue: roles,
+  invite_staff: ['owner'],
+  join_queue: signedIn,
+  join_remotely: signedIn,
+  leave_queue: ['holder'],
+  list_branches: ['outsider', ...team],
+  mark_arrived: team,
+  open_ticket: signedIn,
+  register_device: ['holder'],
+  remove_staff: ['owner'],
+  set_queue_state: team,
+  skip_ticket: team,
+  submit_feedback: ['holder'],
+  update_branch: ['owner'],
+  update_ticket: ['holder'],
+};
+
+const cast = {
+  signedOut: () => signedOut,
+  guest: newGuest,
+  unverified: () => newAccount({ verified: false }),
+  holder: (scene) => scene.holder,
+  outsider: async () => (await newVenue()).owner,
+  staff: (scene) => scene.staff,
+  owner: (scene) => scene.venue.owner,
+};
+
+test('the table names every function in the public schema', async () => {
+  const functions = await sql(`select proname from pg_proc where pronamespace = 'public'::regnamespace order by 1`);
+  expect(Object.keys(allowed)).toEqual(functions.map((row) => row.proname));
+});
+
+test.each(Object.keys(allowed))('%s is open to those in the table, and changes nothing for the rest', async (name) => {
+  const accepted = [];
+  let scene = await newScene();
+  for (const role of roles) {
+    const caller = await cast[role](scene);
+    const before = await everything();
+    const error = await caller.rpc(name, scene.goodArguments[name]).then(
+      () => undefined,
+      (refusal) => refusal,
+    );
+    if (error) {
+      expect({ role, code: error.code }).toEqual({ role, code: '42501' });
+      expect(await everything()).toEqual(before);
+    } else {
+      accepted.push(role);
+      scene = await newScene();
+    }
+  }
+  expect(accepted).toEqual(allowed[name]);
+});
+
+test('staff may switch remote joins, but not alongside an owner’s setting', async () => {
+  const { venue, staff } = await newScene();
+  const update = (changes) => staff.rpc('update_branch', { ...venue.here, changes });
+  expect(await update({ remote_join: false })).toMatchObject({ remote_join: false, role: 'staff' });
+  expect(await refusalOf(update({ remote_join: true, grace_minutes: 9 }))).toBe('not_allowed');
+});
+
+test('only listed addresses create a business, and an empty list means nobody', async () => {
+  const [listed, other] = [await newAccount(), await newAccount()];
+  const create = (caller) => refusalOf(caller.rpc('create_business', { name: 'Shop' }));
+  await sql('delete from private.allowed_owners');
+  expect(await create(listed)).toBe('not_allowed');
+  await sql('insert into private.allowed_owners values ($1)', listed.email);
+  expect([await create(listed), await create(other)]).toEqual(['accepted', 'not_allowed']);
+  await sql(`insert into private.allowed_owners values ('*')`);
+});
+
+describe('staff', () => {
+  test('an invited address gains only that branch, however it was typed', async () => {
+    const [venue, clerk] = [await newVenue(), await newAccount()];
+    await newVenue();
+    await venue.owner.rpc('invite_staff', { ...venue.here, email: ` ${clerk.email.toUpperCase()} ` });
+    expect(await refusalOf(venue.callNext(clerk))).toBe('not_allowed');
+    expect(await clerk.rpc('list_branches')).toMatchObject([{ id: venue.branch.id, role: 'staff' }]);
+  });
+
+  test('an invitation lapses after 14 days', async () => {
+    const [venue, clerk] = [await newVenue(), await newAccount()];
+    await venue.owner.rpc('invite_staff', { ...venue.here, email: clerk.email });
+    await clock.advance('14 days');
+    expect(await clerk.rpc('list_branches')).toEqual([]);
+  });
+
+  test('removal is immediate, and an unopened invitation does not undo it', async () => {
+    const venue = await newVenue();
+    const clerk = await venue.hire();
+    await venue.owner.rpc('invite_staff', { ...venue.here, email: clerk.email });
+    await venue.owner.rpc('remove_staff', { ...venue.here, user_id: clerk.id });
+    expect(await clerk.rpc('list_branches')).toEqual([]);
+    expect(await refusalOf(clerk.rpc('get_console', venue.here))).toBe('not_allowed');
+  });
+
+  test('the business’s owner can be neither removed nor demoted', async () => {
+    const venue = await newVenue();
+    const partner = await venue.hire('owner');
+    const removal = partner.rpc('remove_staff', { ...venue.here, user_id: venue.owner.id });
+    expect(await refusalOf(removal)).toBe('cannot_remove_business_owner');
+    await partner.rpc('invite_staff', { ...venue.here, email: venue.owner.email, role: 'staff' });
+    expect(await venue.owner.rpc('list_branches')).toMatchObject([{ role: 'owner' }]);
+  });
+});
+
+describe('tables read directly', () => {
+  async function visibleRows(reader) {
+    const counts = {};
+    for (const { tablename } of await sql(`select tablename from pg_tables where schemaname = 'public'`)) {
+      const rows = await reader.query(`select from public.${tablename}`).catch(() => []);
+      if (rows.length > 0) counts[tablename] = rows.length;
+    }
+    return counts;
+  }
+
+  test('each role sees its own rows and no others', async () => {
+    const { venue, staff, served, waiting } = await newScene();
+    await served.guest.rpc('submit_feedback', { ticket_id: served.id, stars: 5 });
+    const ofBranch = { profiles: 1, businesses: 1, branches: 1, lines: 1 };
+
+    expect(await visibleRows(signedOut)).toEqual({});
+    expect(await visibleRows(await newGuest())).toEqual({});
+    expect(await visibleRows(waiting.guest)).toEqual({ tickets: 1, ticket_holders: 1 });
+    expect(await visibleRows((await newVenue()).owner)).toEqual({ ...ofBranch, staff_members: 1 });
+    expect(await visibleRows(staff)).toEqual({ ...ofBranch, staff_members: 1, tickets: 4 });
+    expect(await visibleRows(venue.owner)).toEqual({
+      ...ofBranch,
+      staff_members: 3,
+      tickets: 4,
+      ticket_events: 8,
+      feedback: 1,
+    });
+  });
+
+  test.each([
+    'select secret from public.tickets',
+    'select guest_id from public.tickets',
+    'select actor_id from public.ticket_events',
+    'select from private.alerts',
+    'select from auth.users',
+    'select private.now()',
+    `select private.may_listen('venue:x')`,
+    `select realtime.send('{}', 'changed', 'venue:x')`,
+    `insert into realtime.messages values ('presence')`,
+  ])('even an owner cannot run: %s', async (statement) => {
+    expect(await refusalOf((await newVenue()).owner.query(statement))).toMatch(/^permission denied/);
+  });
+});
+
+test('each channel admits its own audience', async () => {
+  const scene = await newScene();
+  const topics = {
+    venue: scene.venue.branch.id,
+    staff: scene.venue.branch.id,
+    line: scene.waiting.line_id,
+    ticket: scene.waiting.id,
+    unknown: scene.waiting.id,
+  };
+  const admitted = { venue: [], staff: [], line: [], ticket: [], unknown: [] };
+  for (const role of roles) {
+    const listener = await cast[role](scene);
+    for (const [audience, id] of Object.entries(topics)) {
+      if (await listener.canJoin(`${audience}:${id}`)) admitted[audience].push(role);
+    }
+    expect(await listener.canJoin('venue:not-an-id')).toBe(false);
+  }
+  expect(admitted).toEqual({ venue: roles, staff: team, line: ['holder'], ticket: ['holder'], unknown: [] });
+});

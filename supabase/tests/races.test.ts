@@ -1,0 +1,52 @@
+import { beforeEach, expect, test } from 'vitest';
+import { clock, newGuest, newVenue, refusalOf, sql } from './support/world.ts';
+
+const times = (count, make) => Promise.all(Array.from({ length: count }, make));
+const oneTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
+
+beforeEach(() => clock.runFrom('2027-01-05T10:00:00Z'));
+
+test('200 simultaneous joins get 200 distinct numbers, in order', async () => {
+  const venue = await newVenue();
+  const guests = await times(200, newGuest);
+  const tickets = await Promise.all(guests.map((guest) => venue.join({}, guest)));
+
+  expect(tickets.map((ticket) => ticket.number).sort((a, b) => a - b)).toEqual(oneTo(200));
+  expect(tickets.filter((ticket) => ticket.position !== ticket.number)).toEqual([]);
+  expect(await venue.order()).toEqual(oneTo(200));
+  const byTime = await sql('select number from tickets where branch_id = $1 order by joined_at', venue.branch.id);
+  expect(byTime.map((ticket) => ticket.number)).toEqual(oneTo(200));
+});
+
+test('eight clerks calling at once never get the same guest', async () => {
+  const venue = await newVenue();
+  const clerks = await times(8, () => venue.hire());
+  await venue.fill(76);
+
+  const called = [];
+  for (let round = 0; round < 10; round++) called.push(...(await Promise.all(clerks.map((c) => venue.callNext(c)))));
+  const numbers = called.filter(Boolean).map((ticket) => ticket.number);
+  expect(numbers.sort((a, b) => a - b)).toEqual(oneTo(76));
+});
+
+test('of eight clerks who pick one guest, seven are told that they were already called', async () => {
+  const venue = await newVenue();
+  const [clerks, ticket] = [await times(8, () => venue.hire()), await venue.join()];
+  const outcomes = await Promise.all(clerks.map((c) => refusalOf(c.rpc('call_ticket', { ticket_id: ticket.id }))));
+  expect(outcomes.sort()).toEqual(['accepted', ...Array(7).fill('ticket_already_called')]);
+});
+
+test('one guest joining many times at once gets one ticket', async () => {
+  const [venue, guest] = [await newVenue(), await newGuest()];
+  const tickets = await times(10, () => venue.join({}, guest));
+  expect(new Set(tickets.map((ticket) => ticket.id)).size).toBe(1);
+});
+
+test('a ticket that is served and left at once gets one ending', async () => {
+  const venue = await newVenue();
+  for (const ticket of await venue.fill(10)) {
+    await venue.callNext();
+    const endings = [venue.close(ticket, 'served'), ticket.guest.rpc('leave_queue', { ticket_id: ticket.id })];
+    expect((await Promise.all(endings.map(refusalOf))).sort()).toEqual(['accepted', 'ticket_finished']);
+  }
+});

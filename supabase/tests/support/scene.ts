@@ -1,0 +1,44 @@
+import { newGuest, newVenue } from './world.ts';
+
+/** A venue with a ticket in each state, all held by one guest's circle, and good arguments for every RPC. */
+export async function newScene() {
+  const venue = await newVenue();
+  const [staff, otherStaff, holder] = [await venue.hire(), await venue.hire(), await newGuest()];
+  const [served, called, waiting] = await venue.fill(3);
+  await venue.close(await venue.callNext(), 'served');
+  await venue.callNext();
+  for (const ticket of [served, called, waiting]) await holder.rpc('open_ticket', { secret: ticket.secret });
+  const removed = await venue.close(await venue.walkIn(), 'removed');
+
+  const { here } = venue;
+  const goodArguments = {
+    add_walk_in: { ...here, display_name: 'Lina', party_size: 2 },
+    bring_back: { ticket_id: removed.id, state: 'waiting' },
+    call_again: { ticket_id: called.id },
+    call_next: here,
+    call_ticket: { ticket_id: waiting.id },
+    close_ticket: { ticket_id: called.id, outcome: 'served' },
+    create_business: { name: 'Second', branch: { name_en: 'Main', timezone: 'Asia/Riyadh' } },
+    get_console: here,
+    get_ticket: { ticket_id: waiting.id },
+    get_venue: here,
+    invite_staff: { ...here, email: 'clerk@example.com', role: 'staff' },
+    join_queue: { join_code: venue.branch.join_code, display_name: 'Lina', party_size: 2, note: 'Window' },
+    join_remotely: { ...here, display_name: 'Lina', party_size: 2 },
+    leave_queue: { ticket_id: waiting.id },
+    list_branches: {},
+    mark_arrived: { ticket_id: called.id },
+    open_ticket: { secret: waiting.secret },
+    register_device: { ticket_id: waiting.id, platform: 'ios', device_token: 'installation-1' },
+    remove_staff: { ...here, user_id: otherStaff.id },
+    set_queue_state: { ...here, state: 'paused' },
+    skip_ticket: { ticket_id: called.id },
+    submit_feedback: { ticket_id: served.id, stars: 4, comment: 'Quick' },
+    update_branch: { ...here, changes: { grace_minutes: 3 } },
+    update_ticket: { ticket_id: waiting.id, changes: { on_my_way: true } },
+  };
+
+  const forHolders = ['leave_queue', 'register_device', 'submit_feedback', 'update_ticket'];
+  const rightfulCaller = (name) => (forHolders.includes(name) ? holder : venue.owner);
+  return { venue, staff, holder, served, called, waiting, goodArguments, rightfulCaller };
+}

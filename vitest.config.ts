@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+const limits = { testTimeout: 60_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'sql',
+          include: ['supabase/tests/*.test.ts'],
+          globalSetup: 'supabase/tests/support/cluster.ts',
+          ...limits,
+        },
+      },
+      { test: { name: 'server', include: ['server/tests/*.test.ts'], ...limits } },
+    ],
+  },
+});
