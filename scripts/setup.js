@@ -37,7 +37,8 @@ export function ensurePackages() {
 
   const installed = lockedPackages('node_modules/.package-lock.json');
   const isComplete = Object.entries(lockedPackages('package-lock.json')).every(
-    ([path, wanted]) => path === '' || wanted.optional || (path in installed && installed[path]?.version === wanted.version),
+    ([path, wanted]) =>
+      path === '' || wanted.optional || (path in installed && installed[path]?.version === wanted.version),
   );
   if (isComplete) return;
   console.log('Installing packages. This happens once, and takes about a minute…');

@@ -38,7 +38,9 @@ describe('an email code', () => {
   test('is read as people type it', async () => {
     const [client, email] = [server.client(), newEmail()];
     await unwrap(client.auth.signInWithOtp({ email: ` ${email.toUpperCase()}\u200f ` }));
-    const token = (await server.codeFor(email)).replace(/^.../, '$& ').replace(/\d/g, (d, i) => (i % 2 ? '٠١٢٣٤٥٦٧٨٩' : '۰۱۲۳۴۵۶۷۸۹')[d]);
+    const token = (await server.codeFor(email))
+      .replace(/^.../, '$& ')
+      .replace(/\d/g, (d, i) => (i % 2 ? '٠١٢٣٤٥٦٧٨٩' : '۰۱۲۳۴۵۶۷۸۹')[d]);
     expect((await unwrap(client.auth.verifyOtp({ email: `${email} `, token, type: 'email' }))).user.email).toBe(email);
   });
 
@@ -80,17 +82,23 @@ describe('an email code', () => {
   });
 
   test('is refused for an unknown address when no account may be made', async () => {
-    const { error } = await server.client().auth.signInWithOtp({ email: newEmail(), options: { shouldCreateUser: false } });
+    const { error } = await server
+      .client()
+      .auth.signInWithOtp({ email: newEmail(), options: { shouldCreateUser: false } });
     expect(error).toMatchObject({ status: 422, code: 'otp_disabled' });
   });
 
-  test.each(['sam', 'sam@', 'sam@example', 'sam lee@example.com', 'a@example.com,b@example.com', 'a@example.com\nBcc: b'])(
-    'is not sent to %j',
-    async (email) => {
-      const { error } = await server.client().auth.signInWithOtp({ email });
-      expect(error).toMatchObject({ status: 400, code: 'email_address_invalid' });
-    },
-  );
+  test.each([
+    'sam',
+    'sam@',
+    'sam@example',
+    'sam lee@example.com',
+    'a@example.com,b@example.com',
+    'a@example.com\nBcc: b',
+  ])('is not sent to %j', async (email) => {
+    const { error } = await server.client().auth.signInWithOtp({ email });
+    expect(error).toMatchObject({ status: 400, code: 'email_address_invalid' });
+  });
 });
 
 describe('linking an email', () => {
@@ -98,7 +106,10 @@ describe('linking an email', () => {
     const [guest, venue, email] = [await server.guest(), await server.venue(), newEmail()];
     const [ticket, anonymous] = [await venue.join(guest), await sessionOf(guest)];
 
-    expect((await unwrap(guest.auth.updateUser({ email }))).user).toMatchObject({ new_email: email, is_anonymous: true });
+    expect((await unwrap(guest.auth.updateUser({ email }))).user).toMatchObject({
+      new_email: email,
+      is_anonymous: true,
+    });
     expect((await guest.rpc('list_branches')).error.message).toBe('not_allowed');
 
     const token = await server.codeFor(email);

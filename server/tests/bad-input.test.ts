@@ -7,7 +7,20 @@ const rpcs = await loadRpcs(server);
 
 // As JSON text, since some of these cannot be made any other way.
 const junk = [
-  ...['null', 'true', '0', '-1', '1.5', '1e999', '1e999999', '99999999999999999999', '[]', '[1]', '{}', '{"a":{"b":[]}}'],
+  ...[
+    'null',
+    'true',
+    '0',
+    '-1',
+    '1.5',
+    '1e999',
+    '1e999999',
+    '99999999999999999999',
+    '[]',
+    '[1]',
+    '{}',
+    '{"a":{"b":[]}}',
+  ],
   ...['""', '" "', '"\\u0000"', '"\\ud800"', '"%s%"', '"\'; select 1; --"', '"00000000-0000-0000-0000-000000000000"'],
   JSON.stringify('x'.repeat(20_000)),
   '['.repeat(15_000) + ']'.repeat(15_000),
@@ -34,7 +47,10 @@ test.each([...rpcs.keys()])('%s answers junk in any argument with a stable code,
   };
   const { args, required } = rpcs.get(name);
   const good = Object.fromEntries(args.slice(0, required).map(([argument]) => [argument, values[argument]]));
-  const bodies = [...brokenBodies, ...args.flatMap(([argument]) => junk.map((value) => withJunk(good, argument, value)))];
+  const bodies = [
+    ...brokenBodies,
+    ...args.flatMap(([argument]) => junk.map((value) => withJunk(good, argument, value))),
+  ];
   const state = () => server.sql('select sum(version) as versions, count(*) as branches from branches');
 
   for (const body of bodies) {

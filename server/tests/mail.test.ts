@@ -27,7 +27,8 @@ async function signInByMail(server, email) {
   return client;
 }
 
-const create = async (server, email) => (await (await signInByMail(server, email)).rpc('create_business', { name: 'Shop' })).status;
+const create = async (server, email) =>
+  (await (await signInByMail(server, email)).rpc('create_business', { name: 'Shop' })).status;
 
 test('with a mail server, codes go by mail in both languages and are never printed', async () => {
   await signInByMail(named, 'reader@example.com');

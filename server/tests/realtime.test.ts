@@ -6,7 +6,8 @@ import { until, unwrap } from '../../test-support/server.ts';
 import { listen, serverForFile, sessionOf, tokenExpiringIn } from './support.ts';
 
 const server = await serverForFile();
-const socketUrl = (key = server.config.supabaseKey) => `ws://127.0.0.1:${server.port}/realtime/v1/websocket?apikey=${key}&vsn=2.0.0`;
+const socketUrl = (key = server.config.supabaseKey) =>
+  `ws://127.0.0.1:${server.port}/realtime/v1/websocket?apikey=${key}&vsn=2.0.0`;
 
 async function rawSocket() {
   const socket = new WebSocket(socketUrl());

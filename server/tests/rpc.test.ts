@@ -21,12 +21,20 @@ test('a visit runs from join to served', async () => {
 });
 
 test('a function that returns nothing gives 204', async () => {
-  expect(await outcome(venue.staff.rpc('invite_staff', { branch_id, email: 'a@example.com' }))).toEqual([204, undefined, undefined]);
+  expect(await outcome(venue.staff.rpc('invite_staff', { branch_id, email: 'a@example.com' }))).toEqual([
+    204,
+    undefined,
+    undefined,
+  ]);
 });
 
 test('GET reads, and cannot change anything', async () => {
   expect(await unwrap(server.client().rpc('get_venue', { join_code }, { get: true }))).toMatchObject({ id: branch_id });
-  expect(await outcome(venue.staff.rpc('call_next', { branch_id }, { get: true }))).toEqual([405, '25006', 'invalid_input']);
+  expect(await outcome(venue.staff.rpc('call_next', { branch_id }, { get: true }))).toEqual([
+    405,
+    '25006',
+    'invalid_input',
+  ]);
 });
 
 test('refusals have PostgREST’s statuses and shape', async () => {
@@ -68,7 +76,10 @@ test('a request without the API key is refused', async () => {
 test('one caller’s identity never carries over to the next', async () => {
   const guest = await server.guest();
   const statuses = await Promise.all(
-    Array.from({ length: 100 }, async (_, i) => (await (i % 2 ? guest : venue.staff).rpc('get_console', { branch_id })).status),
+    Array.from(
+      { length: 100 },
+      async (_, i) => (await (i % 2 ? guest : venue.staff).rpc('get_console', { branch_id })).status,
+    ),
   );
   expect(statuses).toEqual(Array.from({ length: 100 }, (_, i) => (i % 2 ? 403 : 200)));
 });

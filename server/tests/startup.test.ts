@@ -23,7 +23,8 @@ async function expectOneLine(args, line, options = {}) {
 }
 
 describe('one clear line', () => {
-  test('for a taken port', () => expectOneLine(['--port', String(running.port)], /^Port \d+ is already in use.*--port/));
+  test('for a taken port', () =>
+    expectOneLine(['--port', String(running.port)], /^Port \d+ is already in use.*--port/));
 
   test('for a second server on the same data, which leaves the first running', async () => {
     await expectOneLine(['--data', running.data], /^Another Virtual Queue server is using/);
@@ -49,7 +50,9 @@ describe('one clear line', () => {
     await mkdir(join(data, 'postgres'));
     await writeFile(join(data, 'postgres/PG_VERSION'), '99\n');
     const env = { PATH: data, VQ_POSTGRES_BIN: '' };
-    await expectOneLine(['--data', data], /^This data needs PostgreSQL 99, which is not installed. Install it/, { env });
+    await expectOneLine(['--data', data], /^This data needs PostgreSQL 99, which is not installed. Install it/, {
+      env,
+    });
   });
 
   test('for a data folder that is a file', async () => {
@@ -108,7 +111,10 @@ test('data from another version is refused, untouched', async () => {
   const server = await startServer({ data: await scratchFolder() });
   await server.sql(`insert into embedded.migrations values ('30000101000000_future.sql', '')`);
   await server.stop();
-  await expectOneLine(['--data', server.data], /another version of Virtual Queue made it \(30000101000000_future.sql\)/);
+  await expectOneLine(
+    ['--data', server.data],
+    /another version of Virtual Queue made it \(30000101000000_future.sql\)/,
+  );
 });
 
 test('DATABASE_URL selects an existing database, and no private one is made', async () => {
@@ -136,7 +142,12 @@ describe('the address for guests', () => {
 
   test('is on the real network, not a container’s or a VPN’s', () => {
     const card = (address, internal = false) => [{ family: 'IPv4', address, internal }];
-    const cards = { lo: card('127.0.0.1', true), docker0: card('172.17.0.1'), eth0: card('169.254.3.4'), wlan0: card('192.168.1.20') };
+    const cards = {
+      lo: card('127.0.0.1', true),
+      docker0: card('172.17.0.1'),
+      eth0: card('169.254.3.4'),
+      wlan0: card('192.168.1.20'),
+    };
     expect(networkAddress(cards)).toBe('192.168.1.20');
   });
 

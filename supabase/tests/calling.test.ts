@@ -149,7 +149,10 @@ test('who did what is on record, calls out of turn included', async () => {
   await after('1 minute');
 
   const events = (ticket) =>
-    sql('select action, actor_id, counter_id, out_of_turn from ticket_events where ticket_id = $1 order by id', ticket.id);
+    sql(
+      'select action, actor_id, counter_id, out_of_turn from ticket_events where ticket_id = $1 order by id',
+      ticket.id,
+    );
   expect(await events(second)).toEqual([
     { action: 'joined', actor_id: second.guest.id, counter_id: null, out_of_turn: false },
     { action: 'called', actor_id: clerk.id, counter_id, out_of_turn: true },

@@ -37,7 +37,12 @@ describe('hours', () => {
   test('leave no gap in an all-day branch when the clocks change', async () => {
     const venue = await newVenue({ timezone: 'Africa/Cairo' });
     const moments = ['04-29T21:59:59', '04-29T22:00', '04-29T22:30', '10-28T20:30', '10-28T21:30', '10-28T22:00'];
-    expect(await openAt(venue, moments.map((moment) => `2027-${moment}Z`))).toEqual(Array(6).fill(true));
+    expect(
+      await openAt(
+        venue,
+        moments.map((moment) => `2027-${moment}Z`),
+      ),
+    ).toEqual(Array(6).fill(true));
   });
 });
 

@@ -28,7 +28,10 @@ describe('joining', () => {
 
   test('the code works in any case, with spaces and other digits', async () => {
     const { branch } = await newVenue();
-    const typed = ` ${branch.join_code.toLowerCase().replace(/^.{5}/, '$&- ').replace(/\d/g, (d) => '٠١٢٣٤٥٦٧٨٩'[d])}`;
+    const typed = ` ${branch.join_code
+      .toLowerCase()
+      .replace(/^.{5}/, '$&- ')
+      .replace(/\d/g, (d) => '٠١٢٣٤٥٦٧٨٩'[d])}`;
     expect(await signedOut.rpc('get_venue', { join_code: typed })).toMatchObject({ id: branch.id });
   });
 
@@ -55,8 +58,14 @@ describe('branch settings', () => {
     [{ hours: { MON: ['9:00', '٢٤:٠٠'], tue: [], wed: null } }, { hours: { mon: ['09:00', '00:00'] } }],
     [{ hours: { fri: ['16.30', '0200', ' 830', '۱۲:۰۰'] } }, { hours: { fri: ['08:30', '12:00', '16:30', '02:00'] } }],
     [{ timezone: ' america/new york ' }, { timezone: 'America/New_York' }],
-    [{ service_minutes: '٢٤٠', grace_minutes: 30 }, { service_minutes: 240, grace_minutes: 30 }],
-    [{ lat: '٢٤٫٧', lng: -46.5 }, { lat: 24.7, lng: -46.5 }],
+    [
+      { service_minutes: '٢٤٠', grace_minutes: 30 },
+      { service_minutes: 240, grace_minutes: 30 },
+    ],
+    [
+      { lat: '٢٤٫٧', lng: -46.5 },
+      { lat: 24.7, lng: -46.5 },
+    ],
     [{ queue_state: 'Paused ' }, { queue_state: 'paused' }],
   ])('%j is read as %j', async (typed, stored) => {
     expect(await (await newVenue()).update(typed)).toEqual(expect.objectContaining(stored));
@@ -64,8 +73,14 @@ describe('branch settings', () => {
 
   const monday = (...times) => ({ hours: { mon: times } });
   test.each([
-    ['invalid_hours', [monday('09:00'), monday('9am', '5pm'), monday('09:00', '24:01'), monday(9, 17), monday(null, null)]],
-    ['invalid_hours', [{ hours: [] }, { hours: null }, { hours: { monday: ['09:00', '17:00'] } }, { hours: { mon: '9-5' } }]],
+    [
+      'invalid_hours',
+      [monday('09:00'), monday('9am', '5pm'), monday('09:00', '24:01'), monday(9, 17), monday(null, null)],
+    ],
+    [
+      'invalid_hours',
+      [{ hours: [] }, { hours: null }, { hours: { monday: ['09:00', '17:00'] } }, { hours: { mon: '9-5' } }],
+    ],
     ['overlapping_hours', [monday('09:00', '14:00', '13:00', '17:00'), monday('09:00', '02:00', '22:00', '23:00')]],
     ['invalid_timezone', [{ timezone: 'Mars/Olympus' }, { timezone: '+03' }, { timezone: 'CET' }, { timezone: null }]],
     ['invalid_service_minutes', [{ service_minutes: 0 }, { service_minutes: 241 }, { service_minutes: null }]],
@@ -80,7 +95,8 @@ describe('branch settings', () => {
   ])('%s refuses %j, and nothing changes', async (refusal, attempts) => {
     const venue = await newVenue();
     const before = await everything();
-    for (const changes of attempts) expect([changes, await refusalOf(venue.update(changes))]).toEqual([changes, refusal]);
+    for (const changes of attempts)
+      expect([changes, await refusalOf(venue.update(changes))]).toEqual([changes, refusal]);
     expect(await everything()).toEqual(before);
   });
 });

@@ -52,7 +52,10 @@ describe.each([
 
     expect(await refusalOf(venue.join())).toBe(refusal);
     expect(await refusalOf(joinRemotely(venue))).toBe(refusal);
-    expect(await venue.join({ display_name: 'Other' }, ticket.guest)).toMatchObject({ id: ticket.id, display_name: 'Sam' });
+    expect(await venue.join({ display_name: 'Other' }, ticket.guest)).toMatchObject({
+      id: ticket.id,
+      display_name: 'Sam',
+    });
     expect(await venue.walkIn()).toMatchObject({ number: 2, display_name: null, source: 'walk_in' });
     expect(await venue.callNext()).toMatchObject({ id: ticket.id });
   });

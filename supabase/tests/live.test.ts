@@ -37,7 +37,14 @@ describe('broadcasts', () => {
     await (await newVenue()).fill(3);
     expect(await broadcastsOf(runTimedWork)).toEqual([]);
     await clock.advance('24 hours');
-    expect(audiences(await broadcastsOf(runTimedWork))).toEqual(['line', 'staff', 'ticket', 'ticket', 'ticket', 'venue']);
+    expect(audiences(await broadcastsOf(runTimedWork))).toEqual([
+      'line',
+      'staff',
+      'ticket',
+      'ticket',
+      'ticket',
+      'venue',
+    ]);
   });
 
   test('a message far over NOTIFY’s limit arrives whole', async () => {

@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 import { newScene } from './support/scene.ts';
-import { broadcastsOf, clock, everything, newGuest, newVenue, refusalOf, rpcs, runTimedWork, sql } from './support/world.ts';
+import {
+  broadcastsOf,
+  clock,
+  everything,
+  newGuest,
+  newVenue,
+  refusalOf,
+  rpcs,
+  runTimedWork,
+  sql,
+} from './support/world.ts';
 
 const harmlessToRepeat = ['list_branches', 'open_ticket'];
 const changes = [...rpcs.values()].filter((rpc) => !rpc.readOnly).map((rpc) => rpc.name);

@@ -116,29 +116,38 @@ const onTicket = { ticket_id: id, ...request };
 const party = { party_size: v.optional(typedNumber), note: v.optional(text), locale: v.optional(locale) };
 
 export const rpcs = {
-  get_venue: { args: { join_code: v.optional(text), branch_id: v.optional(id) }, reply: venue },
-  join_queue: { args: { join_code: text, display_name: text, ...party, ...request }, reply: ticket },
-  open_ticket: { args: { secret: text }, reply: ticket },
+  get_venue: { args: v.strictObject({ join_code: v.optional(text), branch_id: v.optional(id) }), reply: venue },
+  join_queue: { args: v.strictObject({ join_code: text, display_name: text, ...party, ...request }), reply: ticket },
+  open_ticket: { args: v.strictObject({ secret: text }), reply: ticket },
   update_ticket: {
-    args: { ...onTicket, changes: v.partial(v.strictObject({ on_my_way: v.boolean(), locale })) },
+    args: v.strictObject({ ...onTicket, changes: v.partial(v.strictObject({ on_my_way: v.boolean(), locale })) }),
     reply: ticket,
   },
-  leave_queue: { args: onTicket, reply: ticket },
+  leave_queue: { args: v.strictObject(onTicket), reply: ticket },
 
-  create_business: { args: { name: text, branch: v.optional(branchChanges), ...request }, reply: branch },
-  list_branches: { args: {}, reply: v.array(branch) },
-  update_branch: { args: { ...onBranch, changes: branchChanges }, reply: branch },
+  create_business: {
+    args: v.strictObject({ name: text, branch: v.optional(branchChanges), ...request }),
+    reply: branch,
+  },
+  list_branches: { args: v.strictObject({}), reply: v.array(branch) },
+  update_branch: { args: v.strictObject({ ...onBranch, changes: branchChanges }), reply: branch },
 
-  get_console: { args: { branch_id: id, since: v.optional(count) }, reply: consoleReply },
-  set_queue_state: { args: { ...onBranch, state: queueState }, reply: branch },
-  add_walk_in: { args: { ...onBranch, display_name: v.optional(text), ...party }, reply: ticket },
-  call_next: { args: onBranch, reply: v.nullable(ticket) },
-  call_ticket: { args: onTicket, reply: ticket },
-  call_again: { args: onTicket, reply: ticket },
-  mark_arrived: { args: onTicket, reply: ticket },
-  skip_ticket: { args: onTicket, reply: ticket },
-  close_ticket: { args: { ...onTicket, outcome: v.picklist(['served', 'no_show', 'removed']) }, reply: ticket },
-  bring_back: { args: { ...onTicket, state: v.optional(v.picklist(['waiting', 'served'])) }, reply: ticket },
+  get_console: { args: v.strictObject({ branch_id: id, since: v.optional(count) }), reply: consoleReply },
+  set_queue_state: { args: v.strictObject({ ...onBranch, state: queueState }), reply: branch },
+  add_walk_in: { args: v.strictObject({ ...onBranch, display_name: v.optional(text), ...party }), reply: ticket },
+  call_next: { args: v.strictObject(onBranch), reply: v.nullable(ticket) },
+  call_ticket: { args: v.strictObject(onTicket), reply: ticket },
+  call_again: { args: v.strictObject(onTicket), reply: ticket },
+  mark_arrived: { args: v.strictObject(onTicket), reply: ticket },
+  skip_ticket: { args: v.strictObject(onTicket), reply: ticket },
+  close_ticket: {
+    args: v.strictObject({ ...onTicket, outcome: v.picklist(['served', 'no_show', 'removed']) }),
+    reply: ticket,
+  },
+  bring_back: {
+    args: v.strictObject({ ...onTicket, state: v.optional(v.picklist(['waiting', 'served'])) }),
+    reply: ticket,
+  },
 };
 
 /** What is broadcast to each audience. */
@@ -156,7 +165,7 @@ export const broadcasts = {
 };
 
 export type RpcName = keyof typeof rpcs;
-export type RpcArgs<Name extends RpcName> = v.InferInput<v.ObjectSchema<(typeof rpcs)[Name]['args'], undefined>>;
+export type RpcArgs<Name extends RpcName> = v.InferInput<(typeof rpcs)[Name]['args']>;
 export type RpcReply<Name extends RpcName> = v.InferOutput<(typeof rpcs)[Name]['reply']>;
 
 export type Audience = keyof typeof broadcasts;

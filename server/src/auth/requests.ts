@@ -10,7 +10,11 @@ const metadata = v.nullish(
   {},
 );
 
-export const signUpRequest = v.object({ data: metadata, email: v.optional(v.unknown()), phone: v.optional(v.unknown()) });
+export const signUpRequest = v.object({
+  data: metadata,
+  email: v.optional(v.unknown()),
+  phone: v.optional(v.unknown()),
+});
 export const codeRequest = v.object({ email: emailAddress, data: metadata, create_user: v.nullish(v.boolean(), true) });
 export const linkRequest = v.object({ email: emailAddress });
 export const refreshRequest = v.object({ refresh_token: v.string() });
@@ -30,7 +34,7 @@ export async function readBody<Schema extends v.GenericSchema>(
   const result = v.safeParse(schema, body, { abortEarly: true });
   if (result.success) return result.output;
 
-  const field = String(result.issues[0].path?.[0].key ?? 'body');
+  const field = v.getDotPath(result.issues[0]) ?? 'body';
   throw field === 'email'
     ? new AuthRefusal('email_address_invalid')
     : new AuthRefusal('validation_failed', `The request's ${field} is not valid`);

@@ -9,7 +9,9 @@ import { startCluster } from '../../../server/src/postgres/cluster.ts';
 export const generousGrants = {
   name: 'generous grants',
   sql: ['tables', 'functions', 'sequences']
-    .map((kind) => `alter default privileges in schema public grant all on ${kind} to anon, authenticated, service_role`)
+    .map(
+      (kind) => `alter default privileges in schema public grant all on ${kind} to anon, authenticated, service_role`,
+    )
     .join(';'),
 };
 

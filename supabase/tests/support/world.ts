@@ -144,7 +144,9 @@ export async function broadcastsOf(action) {
 export async function everything() {
   const tables = await sql(`select schemaname || '.' || tablename as name from pg_tables
     where schemaname in ('public', 'private') order by 1`);
-  const digests = tables.map(({ name }) => `select '${name}' as name, md5(string_agg(t::text, '' order by t::text)) from ${name} t`);
+  const digests = tables.map(
+    ({ name }) => `select '${name}' as name, md5(string_agg(t::text, '' order by t::text)) from ${name} t`,
+  );
   return sql(digests.join(' union all '));
 }
 

@@ -1,0 +1,4 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: ['@lingui/babel-plugin-lingui-macro'],
+};

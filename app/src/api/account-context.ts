@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+import type { Account } from './auth';
+
+export const AccountContext = createContext<Account | null>(null);
+
+/** For screens inside `RequireAccount`. */
+export function useAccount(): Account {
+  const account = useContext(AccountContext);
+  if (!account) throw new Error('This screen needs RequireAccount around it.');
+  return account;
+}

@@ -1,0 +1,60 @@
+import { REALTIME_SUBSCRIBE_STATES as States, type RealtimeChannel } from '@supabase/supabase-js';
+import { getClient } from './client';
+
+export interface Listener {
+  onMessage: (payload: unknown) => void;
+  onLiveChange: (isLive: boolean) => void;
+}
+
+interface Shared {
+  listeners: Set<Listener>;
+  isLive: boolean;
+  channel?: RealtimeChannel;
+}
+
+/** supabase-js allows one subscription to a topic, so screens share it. */
+const topics = new Map<string, Shared>();
+
+function subscribe(topic: string, shared: Shared): void {
+  const isWanted = (): boolean => topics.get(topic) === shared;
+  const tryAgain = (): void =>
+    void setTimeout(() => isWanted() && subscribe(topic, shared), 1000 + Math.random() * 2000);
+
+  function onStatus(status: States): void {
+    if (!isWanted()) return;
+    shared.isLive = status === States.SUBSCRIBED;
+    shared.listeners.forEach((listener) => listener.onLiveChange(shared.isLive));
+    // It rejoins by itself after an error, but not once the server has closed the channel.
+    if (status === States.CLOSED) tryAgain();
+  }
+
+  getClient()
+    .then(async (client) => {
+      await client.realtime.setAuth();
+      if (!isWanted()) return;
+      shared.channel = client
+        .channel(topic, { config: { private: true } })
+        .on('broadcast', { event: 'changed' }, ({ payload }) => shared.listeners.forEach((l) => l.onMessage(payload)))
+        .subscribe(onStatus);
+    })
+    .catch(tryAgain);
+}
+
+/** Returns the stop. */
+export function listen(topic: string, listener: Listener): () => void {
+  const shared = topics.get(topic) ?? { listeners: new Set<Listener>(), isLive: false };
+  if (!topics.has(topic)) subscribe(topic, shared);
+  topics.set(topic, shared);
+  shared.listeners.add(listener);
+  if (shared.isLive) listener.onLiveChange(true);
+
+  return () => {
+    shared.listeners.delete(listener);
+    // Not at once, so that a listener taking over keeps the subscription.
+    setTimeout(() => {
+      if (shared.listeners.size > 0 || topics.get(topic) !== shared) return;
+      topics.delete(topic);
+      void shared.channel?.unsubscribe();
+    });
+  };
+}

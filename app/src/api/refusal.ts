@@ -1,0 +1,33 @@
+/** Any failed request. `code` is stable, and `i18n/refusals` has its sentence. */
+export class Refusal extends Error {
+  readonly code: string;
+
+  constructor(code: string) {
+    super(code);
+    this.code = code;
+  }
+}
+
+export function codeOf(error: unknown): string {
+  return error instanceof Refusal ? error.code : 'unexpected';
+}
+
+/** The server may not have heard, or its answer was lost. The same request can be sent again. */
+export function isConnectionProblem(code: string): boolean {
+  return ['unreachable', 'unavailable', 'timeout', 'no_session'].includes(code);
+}
+
+export interface RpcError {
+  code?: string;
+  message?: string;
+  hint?: string | null;
+}
+
+/** Supabase words some errors as prose, so only our own functions' messages are taken as codes. */
+export function refusalFrom(status: number, { code, message = '', hint }: RpcError): Refusal {
+  if (status === 0 || status >= 500) return new Refusal('unreachable');
+  if (status === 401) return new Refusal('not_signed_in');
+  if (code === '42501') return new Refusal(hint === 'owner_not_listed' ? hint : 'not_allowed');
+  if (status === 413) return new Refusal('request_too_large');
+  return new Refusal(code === 'P0001' ? message : 'invalid_input');
+}

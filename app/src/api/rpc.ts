@@ -1,0 +1,31 @@
+import { ensureSession, renewSession } from './auth';
+import { getClient } from './client';
+import type { RpcArgs, RpcName, RpcReply } from './contract';
+import { codeOf, refusalFrom } from './refusal';
+import { learnServerTime } from './server-clock';
+import { withTimeLimit } from './time-limit';
+
+/** Resolves with the reply, or rejects with a `Refusal`. */
+export function rpc<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Promise<RpcReply<Name>> {
+  return withTimeLimit(async (signal) => {
+    const client = await getClient();
+    const sentAt = Date.now();
+    const send = (): ReturnType<typeof client.rpc> => client.rpc(name, args).abortSignal(signal);
+
+    let response = await send();
+    if (response.status === 401 && (await renewSession())) response = await send();
+    if (response.error) throw refusalFrom(response.status, response.error);
+
+    learnServerTime(response.data, sentAt);
+    return response.data as RpcReply<Name>;
+  });
+}
+
+/** For calls that any session may make. If the session has been lost, a new one takes its place. */
+export async function guestRpc<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Promise<RpcReply<Name>> {
+  const send = (): Promise<RpcReply<Name>> => ensureSession().then(() => rpc(name, args));
+  return send().catch((error: unknown) => {
+    if (codeOf(error) !== 'not_signed_in') throw error;
+    return send();
+  });
+}

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+
+/** Asks before leaving the screen would lose what was typed. */
+export function UnsavedChanges({ exist, onSave }: { exist: boolean; onSave: () => void }): ReactNode {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(exist, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+
+  function save(): void {
+    setLeaving(undefined);
+    onSave();
+  }
+
+  return (
+    <Sheet title={t`Save your changes?`} onClose={() => setLeaving(undefined)}>
+      <Button label={t`Save changes`} onPress={save} />
+      <Button kind="danger" label={t`Leave without saving`} onPress={() => navigation.dispatch(leaving)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { useLingui } from '@lingui/react/macro';
+import { Check, Timer, UserCheck } from 'lucide';
+import type { ReactElement } from 'react';
+import type { ListedTicket } from '../../api/contract';
+import { Badge } from '../../ui/badge';
+import { Card, Column, Row } from '../../ui/stack';
+import { space } from '../../ui/tokens';
+import { useGraceCountdown } from '../../ui/use-clock';
+import { CommandButton } from './command-button';
+import { calledCardHeight, EmptyList, ListHeading } from './list-parts';
+import { MoreActions } from './more-actions';
+import type { Queue } from './read-queue';
+import { TicketSummary } from './ticket-summary';
+
+const grow = { flexGrow: 1 };
+
+function GraceTimer({ ticket }: { ticket: ListedTicket }): ReactElement {
+  const { text, secondsLeft } = useGraceCountdown(ticket);
+  return (
+    <Column role="timer">
+      <Badge tone={secondsLeft <= 60 ? 'danger' : 'warning'} icon={Timer}>
+        {text}
+      </Badge>
+    </Column>
+  );
+}
+
+function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
+  const { t } = useLingui();
+  const args = { ticket_id: ticket.id };
+  const hasArrived = ticket.arrived_at !== null;
+
+  return (
+    <Card
+      testID="called-ticket"
+      style={{ padding: space.md, minHeight: calledCardHeight, justifyContent: 'space-between' }}
+    >
+      <TicketSummary ticket={ticket}>
+        {hasArrived ? <Badge tone="accent" icon={UserCheck}>{t`Here`}</Badge> : <GraceTimer ticket={ticket} />}
+        <MoreActions ticket={ticket} />
+      </TicketSummary>
+      <Row wrap>
+        <CommandButton
+          kind="secondary"
+          icon={Check}
+          label={t`Served`}
+          command={{ name: 'close_ticket', args: { ...args, outcome: 'served' } }}
+          style={grow}
+        />
+        {/* Disabled, not hidden, so that a double tap cannot land on Served. */}
+        <CommandButton
+          kind="plain"
+          label={t`Arrived`}
+          disabled={hasArrived}
+          command={{ name: 'mark_arrived', args }}
+          style={grow}
+        />
+        <CommandButton
+          kind="plain"
+          label={t`No-show`}
+          disabled={hasArrived}
+          command={{ name: 'close_ticket', args: { ...args, outcome: 'no_show' } }}
+          style={grow}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function CalledList({ queue: { called } }: { queue: Queue }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Column gap="sm">
+      <ListHeading count={called.length}>{t`Called`}</ListHeading>
+      {called.length === 0 && (
+        <EmptyList>{t`Guests you call appear here, with the time they have to arrive.`}</EmptyList>
+      )}
+      {called.map((ticket) => (
+        <CalledCard key={ticket.id} ticket={ticket} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useFormat } from '../../i18n/use-format';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { usePalette } from '../../ui/theme';
+import { radius, space } from '../../ui/tokens';
+
+/** The height of one plain called card, so that calling or serving one guest moves nothing beneath it. */
+export const calledCardHeight = 138;
+
+export function ListHeading({ count, children }: { count: number; children: string }): ReactElement {
+  const { digits } = useFormat();
+  return (
+    <Row>
+      <Text variant="label" headingLevel={2}>
+        {children}
+      </Text>
+      {count > 0 && (
+        <Text variant="label" ink="muted">
+          {digits(count)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function EmptyList({ children }: { children: string }): ReactElement {
+  const outline = {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: usePalette().outline,
+    borderRadius: radius.card,
+  } as const;
+  return (
+    <Column style={[outline, { minHeight: calledCardHeight, justifyContent: 'center', padding: space.lg }]}>
+      <Text ink="muted" centred>
+        {children}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { ListedTicket } from '../../api/contract';
+import { useFormat } from '../../i18n/use-format';
+import { Card, Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { CommandButton } from './command-button';
+import { ListHeading } from './list-parts';
+import type { Queue } from './read-queue';
+
+function MissedCard({ ticket }: { ticket: ListedTicket }): ReactElement {
+  const { t } = useLingui();
+  const args = { ticket_id: ticket.id };
+
+  return (
+    <Card testID="missed-ticket" gap="xs" style={{ flexDirection: 'row', alignItems: 'center', padding: space.sm }}>
+      <Column style={{ width: 84, paddingStart: space.sm }}>
+        <Text variant="label">{useFormat().digits(ticket.number)}</Text>
+        <Text variant="caption" ink="muted" numberOfLines={1}>
+          {ticket.display_name ?? t`Walk-in`}
+        </Text>
+      </Column>
+      <CommandButton kind="plain" label={t`Bring back`} command={{ name: 'bring_back', args }} />
+      <CommandButton
+        kind="plain"
+        label={t`Was served`}
+        command={{ name: 'bring_back', args: { ...args, state: 'served' } }}
+      />
+    </Card>
+  );
+}
+
+/** Guests whose time ran out in the last hour. Many did come, and nobody tapped Arrived. */
+export function MissedStrip({ queue: { missed } }: { queue: Queue }): ReactNode {
+  const { t } = useLingui();
+  if (missed.length === 0) return null;
+
+  return (
+    <Column gap="sm">
+      <ListHeading count={missed.length}>{t`Missed`}</ListHeading>
+      <ScrollView horizontal contentContainerStyle={{ gap: space.sm }}>
+        {missed.map((ticket) => (
+          <MissedCard key={ticket.id} ticket={ticket} />
+        ))}
+      </ScrollView>
+    </Column>
+  );
+}

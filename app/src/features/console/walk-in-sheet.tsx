@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, useState } from 'react';
+import type { Ticket } from '../../api/contract';
+import { rpc } from '../../api/rpc';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { RefusalNotice } from '../../ui/notice';
+import { checkPartySize, PartySizeField } from '../../ui/party-size-field';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useRequestForm } from '../../ui/use-request-form';
+
+interface Props {
+  branchId: string;
+  onAdded: () => void;
+  onClose: () => void;
+}
+
+/** Ends on the number and the wait, for staff to tell a guest who has no phone to show them. */
+export function WalkInSheet({ branchId, onAdded, onClose }: Props): ReactElement {
+  const { t } = useLingui();
+  const { locale, digits, duration } = useFormat();
+  const [added, setAdded] = useState<Ticket>();
+
+  const form = useRequestForm({
+    defaults: { display_name: '', party_size: '1' },
+    check: ({ party_size }) => checkPartySize(party_size),
+    fieldOf: { name_too_long: 'display_name', invalid_party_size: 'party_size' },
+    send: (values, request_id) =>
+      rpc('add_walk_in', { ...values, branch_id: branchId, locale, request_id })
+        .then(setAdded)
+        .then(onAdded),
+  });
+
+  if (added) {
+    const wait = duration(added.quoted_minutes);
+    return (
+      <Sheet title={t`Tell the guest their number`} onClose={onClose}>
+        <Text variant="hero" centred role="status">
+          {digits(added.number)}
+        </Text>
+        <Text variant="heading" ink="muted" centred>{t`About ${wait}`}</Text>
+        <Button large label={t`Done`} onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={t`Add walk-in`} onClose={onClose}>
+      <Field {...form.field('display_name')} label={t`Name (optional)`} autoComplete="off" autoCapitalize="words" />
+      <PartySizeField {...form.field('party_size')} />
+      <RefusalNotice code={form.problem} />
+      <Button large label={t`Add to the line`} busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}

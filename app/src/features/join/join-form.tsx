@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../i18n/use-format';
+import { cached } from '../../platform/cache';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { RefusalNotice } from '../../ui/notice';
+import { checkPartySize, PartySizeField } from '../../ui/party-size-field';
+import { Column } from '../../ui/stack';
+import { useRequestForm } from '../../ui/use-request-form';
+import type { LoadJoinApi } from './use-venue';
+
+const blank = { display_name: '', party_size: '1', note: '' };
+/** What has been typed outlives a reload, until it is sent. */
+const draft = cached<typeof blank>('join-draft');
+
+interface Props {
+  joinCode: string;
+  loadApi: LoadJoinApi;
+  disabled: boolean;
+  onTicket: (secret: string) => void;
+}
+
+export function JoinForm({ joinCode, loadApi, disabled, onTicket }: Props): ReactElement {
+  const { t } = useLingui();
+  const { locale } = useFormat();
+
+  const form = useRequestForm({
+    defaults: draft.get() ?? blank,
+    onChange: draft.set,
+    check: ({ display_name, party_size }) => (display_name.trim() ? checkPartySize(party_size) : 'name_required'),
+    fieldOf: {
+      name_required: 'display_name',
+      name_too_long: 'display_name',
+      invalid_party_size: 'party_size',
+      note_too_long: 'note',
+    },
+    send: async (values, request_id) => {
+      const secret = await (await loadApi()).joinQueue({ ...values, join_code: joinCode, locale, request_id });
+      draft.set(undefined);
+      onTicket(secret);
+    },
+  });
+
+  return (
+    <Column gap="md">
+      <Field
+        {...form.field('display_name')}
+        label={t`Your name`}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="go"
+      />
+      <PartySizeField {...form.field('party_size')} />
+      <Field {...form.field('note')} label={t`Note for the staff (optional)`} autoComplete="off" enterKeyHint="go" />
+      {/* While it is disabled, the screen already says why. */}
+      <RefusalNotice code={disabled ? undefined : form.problem} />
+      <Button
+        large
+        label={t`Take my place`}
+        disabled={disabled}
+        busy={form.busy}
+        onPress={form.submit}
+        style={{ marginTop: 4 }}
+      />
+    </Column>
+  );
+}

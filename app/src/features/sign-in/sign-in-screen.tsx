@@ -1,0 +1,141 @@
+import { useLingui } from '@lingui/react/macro';
+import { Mail, SquareTerminal } from 'lucide';
+import { type ReactElement, useState } from 'react';
+import { sendCode, signInWithCode } from '../../api/auth';
+import { codeOf } from '../../api/refusal';
+import { inDigitsOf } from '../../i18n/digits';
+import { isolate } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { Notice, RefusalNotice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useRequestForm } from '../../ui/use-request-form';
+
+/** Supabase takes addresses and codes only in their plain form. */
+function plain(typed: string): string {
+  return inDigitsOf(
+    'en',
+    typed
+      .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+      .trim()
+      .toLowerCase(),
+  );
+}
+
+function EmailStep({
+  initial,
+  onSent,
+}: {
+  initial: string;
+  onSent: (email: string, refusal?: string) => void;
+}): ReactElement {
+  const { t } = useLingui();
+  const form = useRequestForm({
+    defaults: { email: initial },
+    check: ({ email }) => (/^\S+@\S+\.\S+$/.test(plain(email)) ? undefined : 'invalid_email'),
+    fieldOf: { invalid_email: 'email', email_address_invalid: 'email' },
+    send: ({ email }) =>
+      sendCode(plain(email)).then(
+        () => onSent(plain(email)),
+        (error: unknown) => {
+          // The code that went a moment ago still works, so they need somewhere to type it.
+          if (codeOf(error) !== 'over_email_send_rate_limit') throw error;
+          onSent(plain(email), codeOf(error));
+        },
+      ),
+  });
+
+  return (
+    <>
+      <Text ink="muted">{t`For owners and staff. There’s no password: you get a one-time code.`}</Text>
+      <Field
+        {...form.field('email')}
+        label={t`Email`}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+      <RefusalNotice code={form.problem} />
+      <Button large label={t`Send code`} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}
+
+interface CodeStepProps {
+  email: string;
+  sendRefusal: string | undefined;
+  codesArePrinted: boolean;
+  onChangeEmail: () => void;
+}
+
+function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeStepProps): ReactElement {
+  const { t } = useLingui();
+  const [resend, setResend] = useState<{ refusal?: string; busy?: true; done?: true }>({ refusal: sendRefusal });
+  const address = isolate(email);
+  const form = useRequestForm({
+    defaults: { code: '' },
+    check: ({ code }) => (code.trim() ? undefined : 'code_required'),
+    fieldOf: { code_required: 'code', otp_expired: 'code', validation_failed: 'code' },
+    send: ({ code }) => signInWithCode(email, plain(code).replace(/[\s-]/g, '')),
+  });
+
+  function sendAgain(): void {
+    setResend({ busy: true });
+    sendCode(email).then(
+      () => setResend({ done: true }),
+      (error: unknown) => setResend({ refusal: codeOf(error) }),
+    );
+  }
+
+  return (
+    <>
+      <Notice tone="accent" icon={codesArePrinted ? SquareTerminal : Mail}>
+        {codesArePrinted
+          ? t`This server has no mail set up, so the code for ${address} is printed in its terminal.`
+          : t`We sent a code to ${address}.`}
+      </Notice>
+      <Field
+        {...form.field('code')}
+        label={t`Code`}
+        hint={resend.done && t`Use the new code. The earlier one no longer works.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={{ textAlign: 'center', fontSize: 24, fontWeight: '700' }}
+      />
+      <RefusalNotice code={form.problem ?? resend.refusal} />
+      <Button large label={t`Sign in`} busy={form.busy} onPress={form.submit} />
+      <Row wrap style={{ justifyContent: 'center' }}>
+        <Button kind="quiet" label={t`Send a new code`} busy={resend.busy} onPress={sendAgain} />
+        <Button kind="quiet" label={t`Use another email`} onPress={onChangeEmail} />
+      </Row>
+    </>
+  );
+}
+
+export function SignInScreen({ codesArePrinted }: { codesArePrinted: boolean }): ReactElement {
+  const { t } = useLingui();
+  const [step, setStep] = useState<{ email: string; isSent?: true; refusal?: string }>({ email: '' });
+
+  return (
+    <Screen tabTitle={t`Sign in`}>
+      <Column gap="lg" style={{ paddingTop: 24 }}>
+        <Text variant="title" headingLevel={1}>{t`Sign in to run your queue`}</Text>
+        {step.isSent ? (
+          <CodeStep
+            email={step.email}
+            sendRefusal={step.refusal}
+            codesArePrinted={codesArePrinted}
+            onChangeEmail={() => setStep({ email: step.email })}
+          />
+        ) : (
+          <EmailStep initial={step.email} onSent={(email, refusal) => setStep({ email, isSent: true, refusal })} />
+        )}
+      </Column>
+    </Screen>
+  );
+}

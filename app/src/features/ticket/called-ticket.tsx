@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import { CircleCheck } from 'lucide';
+import type { ReactElement } from 'react';
+import type { Ticket } from '../../api/contract';
+import { useFormat } from '../../i18n/use-format';
+import { Icon } from '../../ui/icon';
+import { ProgressRing } from '../../ui/progress-ring';
+import { Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useGraceCountdown } from '../../ui/use-clock';
+
+function GraceRing({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useLingui();
+  const { text, fractionLeft } = useGraceCountdown(ticket);
+  return (
+    <ProgressRing size={190} progress={fractionLeft}>
+      <Text variant="figure" centred role="timer">
+        {text}
+      </Text>
+      <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>{t`left to arrive`}</Text>
+    </ProgressRing>
+  );
+}
+
+export function CalledTicket({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useLingui();
+  const { digits, venueName } = useFormat();
+
+  return (
+    <Column centred gap="lg" style={{ flexGrow: 1, justifyContent: 'center' }}>
+      <Column centred gap="xs">
+        <Text variant="title" centred headingLevel={1} style={{ fontSize: 40, lineHeight: 56, fontWeight: '800' }}>
+          {ticket.arrived_at ? t`You’re checked in` : t`It's your turn`}
+        </Text>
+        <Text variant="label" ink="muted" centred>
+          {venueName(ticket.venue)}
+        </Text>
+      </Column>
+      <Column centred>
+        <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
+        <Text variant="hero" centred testID="ticket-number">
+          {digits(ticket.number)}
+        </Text>
+      </Column>
+      {ticket.grace_deadline ? <GraceRing ticket={ticket} /> : <Icon icon={CircleCheck} size={96} />}
+    </Column>
+  );
+}

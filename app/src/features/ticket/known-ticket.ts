@@ -1,0 +1,43 @@
+import type { Broadcast, Ticket } from '../../api/contract';
+import { standingIn } from '../../api/line-snapshot';
+
+/**
+ * A ticket as pieced together from replies and broadcasts, which may arrive in any order.
+ * Its own fields and its standing in the line have a version each, and the highest wins.
+ */
+export interface KnownTicket extends Ticket {
+  standingVersion: number;
+}
+
+/** Anything that the server says replaces what this device remembered. */
+export function fromCache(ticket: Ticket): KnownTicket {
+  return { ...ticket, version: -1, standingVersion: -1 };
+}
+
+export function withReply(known: KnownTicket | undefined, reply: Ticket): KnownTicket {
+  if (!known) return { ...reply, standingVersion: reply.version };
+  const { position, wait_minutes, venue } = reply.version >= known.standingVersion ? reply : known;
+  return {
+    ...(reply.version >= known.version ? reply : known),
+    position,
+    wait_minutes,
+    venue,
+    standingVersion: Math.max(reply.version, known.standingVersion),
+  };
+}
+
+export function withProgress(known: KnownTicket, { version, ticket }: Broadcast<'ticket'>): KnownTicket {
+  return version > known.version && ticket.id === known.id ? { ...known, ...ticket, version } : known;
+}
+
+export function withSnapshot(known: KnownTicket, snapshot: Broadcast<'line'>): KnownTicket {
+  const standing = standingIn(snapshot, known.number);
+  if (!standing || snapshot.version <= known.standingVersion) return known;
+  return {
+    ...known,
+    position: standing.position,
+    wait_minutes: standing.waitMinutes,
+    venue: snapshot.venue,
+    standingVersion: snapshot.version,
+  };
+}

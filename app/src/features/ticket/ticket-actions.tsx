@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import { Check, Footprints } from 'lucide';
+import { type ReactElement, useState } from 'react';
+import type { Ticket } from '../../api/contract';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import type { GuestAction } from './ticket-machine';
+
+interface Props {
+  ticket: Ticket;
+  offline: boolean;
+  sending: GuestAction | undefined;
+  onAction: (action: GuestAction) => void;
+}
+
+export function TicketActions({ ticket, offline, sending, onAction }: Props): ReactElement {
+  const { t } = useLingui();
+  const [confirming, setConfirming] = useState(false);
+  const toldStaff = ticket.on_my_way_at !== null;
+
+  function leave(): void {
+    setConfirming(false);
+    onAction('leave');
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        kind={ticket.state === 'called' && !toldStaff ? 'primary' : 'secondary'}
+        icon={toldStaff ? Check : Footprints}
+        label={toldStaff ? t`The staff know` : t`I'm on my way`}
+        disabled={offline}
+        held={toldStaff || sending !== undefined}
+        busy={sending === 'onMyWay'}
+        onPress={() => onAction('onMyWay')}
+        style={{ flexGrow: 2 }}
+      />
+      <Button
+        kind="plain"
+        label={t`Leave queue`}
+        disabled={offline}
+        held={sending !== undefined}
+        busy={sending === 'leave'}
+        onPress={() => setConfirming(true)}
+        style={{ flexGrow: 1 }}
+      />
+      {confirming && (
+        <Sheet title={t`Leave the queue?`} onClose={() => setConfirming(false)}>
+          <Text ink="muted">{t`You’ll lose your place. Joining again puts you at the back.`}</Text>
+          <Button label={t`Keep my place`} onPress={() => setConfirming(false)} />
+          <Button kind="danger" label={t`Yes, leave`} onPress={leave} />
+        </Sheet>
+      )}
+    </Row>
+  );
+}

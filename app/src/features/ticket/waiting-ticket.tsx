@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Ticket } from '../../api/contract';
+import { useFormat } from '../../i18n/use-format';
+import { Line, Svg } from '../../platform/svg';
+import { ProgressRing } from '../../ui/progress-ring';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { usePalette } from '../../ui/theme';
+import { radius, space } from '../../ui/tokens';
+
+const notch = 28;
+
+function Perforation(): ReactElement {
+  const { ground, outline } = usePalette();
+  const hole = <View style={{ width: notch, height: notch, borderRadius: radius.round, backgroundColor: ground }} />;
+  return (
+    <Row style={{ marginHorizontal: -notch / 2, alignSelf: 'stretch' }}>
+      {hole}
+      <Column fill>
+        <Svg aria-hidden width="100%" height={2}>
+          <Line
+            x1={1}
+            y1={1}
+            x2="100%"
+            y2={1}
+            stroke={outline}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeDasharray="0 8"
+          />
+        </Svg>
+      </Column>
+      {hole}
+    </Row>
+  );
+}
+
+/** The paper ticket: the number on its stub, and below the tear the position and the wait. */
+export function WaitingTicket({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useLingui();
+  const { digits, duration, venueName } = useFormat();
+  const { paper, accent } = usePalette();
+  // Unknown only for an instant, after a skip.
+  const position = ticket.position ?? ticket.quoted_position;
+  const steps = Math.max(ticket.quoted_position, position) + 1;
+  const wait = duration(ticket.wait_minutes ?? ticket.quoted_minutes);
+  const part = { paddingHorizontal: space.lg, alignSelf: 'stretch' } as const;
+
+  return (
+    <Column
+      centred
+      style={{ backgroundColor: paper, borderRadius: radius.card, overflow: 'hidden', paddingBottom: space.lg }}
+    >
+      <Column style={[part, { backgroundColor: accent, paddingVertical: space.md }]}>
+        <Text variant="heading" ink="onAccent" centred headingLevel={1}>
+          {venueName(ticket.venue)}
+        </Text>
+      </Column>
+      <Column centred style={[part, { paddingTop: space.md }]}>
+        <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
+        <Text variant="hero" centred testID="ticket-number">
+          {digits(ticket.number)}
+        </Text>
+      </Column>
+      <Perforation />
+      <Column centred gap="md" style={[part, { paddingTop: space.sm }]}>
+        <ProgressRing size={140} progress={(steps - position) / steps}>
+          <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>{t`Position`}</Text>
+          <Text variant="figure" ink="accent" centred testID="ticket-position">
+            {digits(position)}
+          </Text>
+        </ProgressRing>
+        <Text variant="heading" centred>{t`About ${wait}`}</Text>
+      </Column>
+    </Column>
+  );
+}

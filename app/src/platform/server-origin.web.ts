@@ -1,0 +1,3 @@
+export function serverOrigin(): string {
+  return location.origin;
+}

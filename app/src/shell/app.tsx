@@ -1,0 +1,21 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { startLocale } from '../i18n/locale';
+import { Navigator } from './navigator';
+import { Root } from './root';
+
+export function App(): ReactElement {
+  // Failures are shown at once with a way to retry, offline or not.
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } }),
+  );
+  useEffect(() => void startLocale(), []);
+
+  return (
+    <Root>
+      <QueryClientProvider client={queries}>
+        <Navigator />
+      </QueryClientProvider>
+    </Root>
+  );
+}

@@ -1,0 +1,79 @@
+import { type IconNode, Square, SquareCheck } from 'lucide';
+import type { ReactElement } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+import { type Tone, usePalette } from './theme';
+import { minTarget, pressedOpacity, radius, space } from './tokens';
+
+const target = { flexDirection: 'row', alignItems: 'center', minHeight: minTarget } as const;
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: { value: Value; label: string; icon: IconNode; tone?: Tone }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<Value extends string>(props: SegmentedProps<Value>): ReactElement {
+  const { label, options, value, onChange, disabled, style } = props;
+  const { sunken, paper, ...palette } = usePalette();
+
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap
+      style={[{ gap: 0, backgroundColor: sunken, borderRadius: radius.control }, style]}
+    >
+      {options.map(({ tone = 'accent', ...option }) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            disabled={disabled}
+            onPress={() => isChosen || onChange(option.value)}
+            style={({ pressed }) => [
+              target,
+              { flexGrow: 1, justifyContent: 'center', gap: space.xs + 2, paddingHorizontal: space.sm },
+              { borderRadius: radius.control, borderWidth: 2, borderColor: isChosen ? palette[tone] : 'transparent' },
+              isChosen && { backgroundColor: paper },
+              pressed && { opacity: pressedOpacity },
+            ]}
+          >
+            <Icon icon={option.icon} ink={isChosen ? tone : 'muted'} size={18} />
+            <Text variant="label" ink={isChosen ? tone : 'muted'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Checkbox({ label, checked, onChange, style }: CheckboxProps): ReactElement {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={({ pressed }) => [target, { gap: space.sm }, pressed && { opacity: pressedOpacity }, style]}
+    >
+      <Icon icon={checked ? SquareCheck : Square} ink={checked ? 'accent' : 'muted'} size={24} />
+      <Text variant="label">{label}</Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,100 @@
+import { CircleAlert } from 'lucide';
+import { type ReactElement, type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useFormat } from '../i18n/use-format';
+import { Icon } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { usePalette } from './theme';
+import { radius, space } from './tokens';
+
+function FieldError({ id, children }: { id: string; children: string }): ReactElement {
+  return (
+    <Row id={id} role="alert">
+      <Icon icon={CircleAlert} ink="danger" size={18} />
+      <Text variant="caption" ink="danger">
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+interface InputProps extends TextInputProps {
+  label: string;
+  isWrong?: boolean;
+  /** Shown in the language's digits, except as it is typed: rewriting would move the caret. */
+  isNumber?: boolean;
+}
+
+/** A box to type in. Outside a `Field`, its label is only spoken. */
+export function Input({
+  label,
+  isWrong,
+  isNumber,
+  value = '',
+  onChangeText,
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const palette = usePalette();
+  const { digits, direction } = useFormat();
+  const [typed, setTyped] = useState<string>();
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isWrong) input.current?.focus();
+  }, [isWrong]);
+
+  return (
+    <TextInput
+      ref={input}
+      aria-label={label}
+      aria-invalid={isWrong}
+      placeholderTextColor={palette.muted}
+      value={isNumber && value !== typed ? digits(value) : value}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChangeText?.(text);
+      }}
+      {...props}
+      style={[
+        { flex: 1, minWidth: 0, minHeight: 52, paddingHorizontal: space.md, borderRadius: radius.control },
+        // Under 16, iPhones zoom the page on focus.
+        { fontSize: 17, color: palette.ink, backgroundColor: palette.paper },
+        { borderWidth: isWrong ? 2 : 1, borderColor: isWrong ? palette.danger : palette.outline },
+        { outlineColor: isWrong ? palette.danger : palette.accent },
+        { textAlign: direction === 'rtl' ? 'right' : 'left' },
+        style,
+      ]}
+    />
+  );
+}
+
+interface FieldProps extends Omit<InputProps, 'isWrong'> {
+  hint?: string;
+  error?: string;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function Field({ label, hint, error, before, after, ...props }: FieldProps): ReactElement {
+  const helpId = useId();
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      <Row>
+        {before}
+        <Input label={label} isWrong={Boolean(error)} aria-describedby={(error ?? hint) && helpId} {...props} />
+        {after}
+      </Row>
+      {error ? (
+        <FieldError id={helpId}>{error}</FieldError>
+      ) : (
+        hint && (
+          <Text id={helpId} variant="caption" ink="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </Column>
+  );
+}

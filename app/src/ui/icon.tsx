@@ -1,0 +1,40 @@
+import type { IconNode } from 'lucide';
+import { createElement, type ElementType, type ReactElement } from 'react';
+import { Circle, Ellipse, Line, Path, Polygon, Polyline, Rect, Svg } from '../platform/svg';
+import type { Ink } from './text';
+import { usePalette } from './theme';
+
+const shapes: Record<string, ElementType> = {
+  circle: Circle,
+  ellipse: Ellipse,
+  line: Line,
+  path: Path,
+  polygon: Polygon,
+  polyline: Polyline,
+  rect: Rect,
+};
+
+interface Props {
+  icon: IconNode;
+  ink?: Ink;
+  size?: number;
+}
+
+/** Decoration: the words beside it carry the meaning. */
+export function Icon({ icon, ink = 'ink', size = 20 }: Props): ReactElement {
+  return (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke={usePalette()[ink]}
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {icon.map(([shape, attributes], key) => createElement(shapes[shape] ?? Path, { ...attributes, key }))}
+    </Svg>
+  );
+}

@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import { CircleAlert, type IconNode, RotateCw, WifiOff } from 'lucide';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { isConnectionProblem } from '../api/refusal';
+import { useRefusalSentence } from '../i18n/refusals';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+import { softGround, type Tone, usePalette } from './theme';
+import { radius, space } from './tokens';
+
+const middle = { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl } as const;
+
+interface Props {
+  icon: IconNode;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+}
+
+/** The whole of a screen that has one thing to say. */
+export function Message({ icon, tone = 'accent', title, detail, children }: Props): ReactElement {
+  const backgroundColor = softGround(usePalette(), tone);
+  return (
+    <Column centred gap="lg" style={middle}>
+      <Column style={{ backgroundColor, borderRadius: radius.round, padding: space.xl }}>
+        <Icon icon={icon} ink={tone} size={40} />
+      </Column>
+      <Column gap="sm" role="status" style={{ alignSelf: 'stretch' }}>
+        <Text variant="title" centred headingLevel={1}>
+          {title}
+        </Text>
+        {detail && (
+          <Text ink="muted" centred>
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+export function Loading(): ReactElement {
+  const { t } = useLingui();
+  return <ActivityIndicator aria-label={t`Loading`} size="large" color={usePalette().accent} style={middle} />;
+}
+
+export function Failed({ code, onRetry }: { code: string; onRetry?: () => void }): ReactElement {
+  const { t } = useLingui();
+  const detail = useRefusalSentence()(code);
+
+  if (!isConnectionProblem(code))
+    return <Message icon={CircleAlert} tone="warning" title={t`This can’t be opened`} detail={detail} />;
+  return (
+    <Message icon={WifiOff} tone="warning" title={t`No connection`} detail={detail}>
+      {onRetry && <Button kind="secondary" icon={RotateCw} label={t`Try again`} onPress={onRetry} />}
+    </Message>
+  );
+}

@@ -1,0 +1,47 @@
+import { CircleAlert, type IconNode, Info, WifiOff } from 'lucide';
+import type { ReactElement, ReactNode } from 'react';
+import { isConnectionProblem } from '../api/refusal';
+import { useRefusalSentence } from '../i18n/refusals';
+import { Icon } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { softGround, type Tone, usePalette } from './theme';
+import { radius, space } from './tokens';
+
+interface Props {
+  tone?: Tone;
+  icon?: IconNode;
+  children: string;
+  /** Something to type in a terminal. */
+  command?: string;
+  action?: ReactNode;
+}
+
+export function Notice({ tone = 'muted', icon = Info, children, command, action }: Props): ReactElement {
+  const look = { backgroundColor: softGround(usePalette(), tone), borderRadius: radius.control, padding: space.md };
+  return (
+    <Row gap="md" role={tone === 'danger' ? 'alert' : 'status'} style={look}>
+      <Icon icon={icon} ink={tone} />
+      <Column fill gap="xs">
+        <Text ink={tone === 'muted' ? 'ink' : tone}>{children}</Text>
+        {command && (
+          <Text variant="label" selectable>
+            {command}
+          </Text>
+        )}
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+export function RefusalNotice({ code, action }: { code: string | undefined; action?: ReactNode }): ReactNode {
+  const sentence = useRefusalSentence();
+  return (
+    code !== undefined && (
+      <Notice tone="danger" icon={isConnectionProblem(code) ? WifiOff : CircleAlert} action={action}>
+        {sentence(code)}
+      </Notice>
+    )
+  );
+}

@@ -1,0 +1,37 @@
+import { useLingui } from '@lingui/react/macro';
+import { Minus, Plus } from 'lucide';
+import type { ReactElement } from 'react';
+import { typedWholeNumber } from '../i18n/digits';
+import { Button } from './button';
+import { Field } from './field';
+import type { FieldBinding } from './use-request-form';
+
+const largestParty = 20;
+
+export function checkPartySize(typed: string): string | undefined {
+  const size = typedWholeNumber(typed);
+  return size >= 1 && size <= largestParty ? undefined : 'invalid_party_size';
+}
+
+export function PartySizeField(binding: FieldBinding): ReactElement {
+  const { t } = useLingui();
+  const size = typedWholeNumber(binding.value) || 0;
+  const stepBy = (step: number) => (): void =>
+    binding.onChangeText(String(Math.min(Math.max(size + step, 1), largestParty)));
+  const stepper = { kind: 'secondary', iconOnly: true, style: { width: 64, alignSelf: 'stretch' } } as const;
+
+  return (
+    <Field
+      {...binding}
+      label={t`Party size`}
+      isNumber
+      inputMode="numeric"
+      selectTextOnFocus
+      style={{ textAlign: 'center', fontSize: 20, fontWeight: '700' }}
+      before={<Button {...stepper} icon={Minus} label={t`One fewer`} disabled={size <= 1} onPress={stepBy(-1)} />}
+      after={
+        <Button {...stepper} icon={Plus} label={t`One more`} disabled={size >= largestParty} onPress={stepBy(1)} />
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { encode } from 'uqr';
+import { Path, Rect, Svg } from '../platform/svg';
+import { codeColours, radius } from './tokens';
+
+export function QrCode({ text, label }: { text: string; label: string }): ReactElement {
+  const { size, modules } = useMemo(() => {
+    const code = encode(text, { ecc: 'M', border: 4 });
+    const squares = code.data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+    return { size: code.size, modules: squares.join('') };
+  }, [text]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ width: '100%', maxWidth: 300, aspectRatio: 1, borderRadius: radius.control, overflow: 'hidden' }}
+    >
+      <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
+        <Rect width={size} height={size} fill={codeColours.paper} />
+        <Path d={modules} fill={codeColours.ink} />
+      </Svg>
+    </View>
+  );
+}

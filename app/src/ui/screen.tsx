@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets, useScreenFrame } from '../platform/screen-frame';
+import { usePalette } from './theme';
+import { space, widths } from './tokens';
+import { TopBar } from './top-bar';
+
+interface Props {
+  /** Shown in the top bar. */
+  title?: string;
+  /** The browser tab's title, where that differs. */
+  tabTitle?: string;
+  actions?: ReactNode;
+  wide?: boolean;
+  /** For content that has lists of its own to scroll. */
+  fixed?: boolean;
+  /** Stays in place at the bottom, under the thumb. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, tabTitle, actions, wide, fixed, footer, children }: Props): ReactElement {
+  const { ground, isDark } = usePalette();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  useScreenFrame(tabTitle ?? title ?? 'Virtual Queue', ground, isDark);
+
+  const centred = { width: '100%', maxWidth: wide ? widths.wide : widths.narrow, alignSelf: 'center' } as const;
+  const padded = [centred, { paddingHorizontal: space.lg, gap: space.lg }];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: ground }}>
+      <View style={{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}>
+        <View style={centred}>
+          <TopBar title={title} actions={actions} />
+        </View>
+        <View role="main" style={{ flex: 1 }}>
+          {fixed ? (
+            <View style={[padded, { flex: 1 }]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[padded, { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.lg }]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && (
+            <View style={[padded, { paddingTop: space.sm, paddingBottom: space.md, gap: space.sm }]}>{footer}</View>
+          )}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

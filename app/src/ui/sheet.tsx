@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import { X } from 'lucide';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useFormat } from '../i18n/use-format';
+import { directionProps } from '../platform/language';
+import { useSafeAreaInsets } from '../platform/screen-frame';
+import { Button } from './button';
+import { Card, Row } from './stack';
+import { Text } from './text';
+import { usePalette, useTwoColumns } from './theme';
+import { space, widths } from './tokens';
+import { useDoubleTapGuard } from './use-double-tap-guard';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A question or a short form over the screen: at the bottom on a phone, in the middle elsewhere. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { t } = useLingui();
+  const { top, bottom } = useSafeAreaInsets();
+  const pointerEvents = useDoubleTapGuard(title) ? 'none' : 'auto';
+  const justifyContent = useTwoColumns() ? 'center' : 'flex-end';
+
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View {...directionProps(useFormat().direction)}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: usePalette().scrim }}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              flexGrow: 1,
+              justifyContent,
+              padding: space.md,
+              paddingTop: top + space.md,
+              paddingBottom: bottom + space.md,
+            }}
+          >
+            <Card style={{ width: '100%', maxWidth: widths.narrow, alignSelf: 'center', pointerEvents }}>
+              <Row>
+                <Text variant="heading" headingLevel={2} style={{ flex: 1 }}>
+                  {title}
+                </Text>
+                <Button kind="quiet" iconOnly icon={X} label={t`Close`} onPress={onClose} />
+              </Row>
+              {children}
+            </Card>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

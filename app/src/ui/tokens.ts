@@ -1,0 +1,77 @@
+const light = {
+  isDark: false,
+  ground: '#F5F0E6',
+  paper: '#FFFDF8',
+  sunken: '#EAE3D5',
+  hairline: '#DED6C6',
+  outline: '#8A8172',
+  ink: '#221F1A',
+  muted: '#655E52',
+  accent: '#0B5D5E',
+  onAccent: '#FFFFFF',
+  accentSoft: '#D9EAE6',
+  warning: '#7D4500',
+  warningSoft: '#FAE6C3',
+  danger: '#9E2A1E',
+  dangerSoft: '#FAE0DA',
+  scrim: 'rgba(23, 21, 18, 0.6)',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  ...light,
+  isDark: true,
+  ground: '#171512',
+  paper: '#24211C',
+  sunken: '#322E27',
+  hairline: '#3B362E',
+  outline: '#8A8172',
+  ink: '#F4EFE6',
+  muted: '#B8AF9F',
+  accent: '#72D2C8',
+  onAccent: '#05292A',
+  accentSoft: '#193836',
+  warning: '#F3C37D',
+  warningSoft: '#3D2D13',
+  danger: '#FFB1A6',
+  dangerSoft: '#46211C',
+};
+
+/** "It's your turn" floods the screen with the accent, by day or night. */
+const called: Palette = {
+  ...dark,
+  ground: light.accent,
+  paper: '#084A4B',
+  sunken: '#084A4B',
+  hairline: '#3B7E7E',
+  outline: '#9CCBC7',
+  ink: '#FFFFFF',
+  muted: '#CDE7E4',
+  accent: light.paper,
+  onAccent: light.accent,
+  accentSoft: '#084A4B',
+};
+
+export const palettes = { light, dark, called };
+
+/** Scanners need dark on light, whatever the theme. */
+export const codeColours = { ink: light.ink, paper: '#FFFFFF' };
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const radius = { control: 14, card: 22, round: 999 };
+export const minTarget = 48;
+export const pressedOpacity = 0.7;
+
+/** The most that content spreads. A window past `twoColumnsFrom` has room for two columns. */
+export const widths = { narrow: 460, wide: 1080, twoColumnsFrom: 800 };
+
+export const typeScale = {
+  hero: { fontSize: 92, fontWeight: '800', leading: 1.1 },
+  figure: { fontSize: 48, fontWeight: '800', leading: 1.15 },
+  title: { fontSize: 28, fontWeight: '700', leading: 1.25 },
+  heading: { fontSize: 20, fontWeight: '700', leading: 1.3 },
+  label: { fontSize: 16, fontWeight: '600', leading: 1.35 },
+  body: { fontSize: 16, fontWeight: '400', leading: 1.45 },
+  caption: { fontSize: 14, fontWeight: '400', leading: 1.4 },
+} as const;

@@ -1,0 +1,40 @@
+import { useSyncExternalStore } from 'react';
+import type { ListedTicket } from '../api/contract';
+import { serverNow } from '../api/server-clock';
+import { useFormat } from '../i18n/use-format';
+
+const watchers = new Set<() => void>();
+let ticker: ReturnType<typeof setInterval> | undefined;
+
+/** One timer serves every clock on screen, and each redraws only when its own figure changes. */
+function onTick(watcher: () => void): () => void {
+  if (watchers.size === 0) ticker = setInterval(() => watchers.forEach((each) => each()), 250);
+  watchers.add(watcher);
+  return () => {
+    watchers.delete(watcher);
+    if (watchers.size === 0) clearInterval(ticker);
+  };
+}
+
+export function useMinutesSince(moment: number, now: () => number = serverNow): number {
+  return useSyncExternalStore(onTick, () => Math.max(0, Math.floor((now() - moment) / 60_000)));
+}
+
+export interface Countdown {
+  /** Such as "4:59". */
+  text: string;
+  secondsLeft: number;
+  fractionLeft: number;
+}
+
+/** A called ticket's grace period, on the server's clock. */
+export function useGraceCountdown({ called_at, grace_deadline }: ListedTicket): Countdown {
+  const { digits } = useFormat();
+  const deadline = Date.parse(grace_deadline ?? '');
+  const total = (deadline - Date.parse(called_at ?? '')) / 1000;
+  const secondsLeft = useSyncExternalStore(onTick, () =>
+    Math.max(0, Math.min(total, Math.ceil((deadline - serverNow()) / 1000))),
+  );
+  const text = digits(`${Math.floor(secondsLeft / 60)}:${String(secondsLeft % 60).padStart(2, '0')}`);
+  return { text, secondsLeft, fractionLeft: secondsLeft / total };
+}

@@ -1,0 +1,76 @@
+import { type DeepKeys, type DeepValue, useForm, useStore } from '@tanstack/react-form';
+import { useRef, useState } from 'react';
+import { codeOf } from '../api/refusal';
+import { newRequestId } from '../api/request-id';
+import { useRefusalSentence } from '../i18n/refusals';
+
+export interface FieldBinding<Value = string> {
+  value: Value;
+  onChangeText: (value: Value) => void;
+  onSubmitEditing: () => void;
+  error: string | undefined;
+}
+
+interface Options<Values> {
+  defaults: Values;
+  /** A quick check, which answers with the code that the server would. */
+  check?: (values: Values) => string | undefined;
+  send: (values: Values, requestId: string) => Promise<unknown>;
+  /** The field that each refusal is about. Any other is shown for the whole form. */
+  fieldOf: Record<string, keyof Values>;
+  onChange?: (values: Values) => void;
+}
+
+export interface RequestForm<Values> {
+  field: <Name extends keyof Values>(name: Name) => FieldBinding<Values[Name]>;
+  submit: () => void;
+  busy: boolean;
+  /** The code of a refusal that is about no one field. */
+  problem: string | undefined;
+}
+
+/** A form that ends in one request. It checks on submit, keeps what was typed, and is safe to retry. */
+export function useRequestForm<Values extends object>(options: Options<Values>): RequestForm<Values> {
+  const { check, send, fieldOf, onChange } = options;
+  const sentence = useRefusalSentence();
+  const [defaultValues] = useState(options.defaults);
+  const requestId = useRef<string>(undefined);
+
+  const form = useForm({
+    defaultValues,
+    validators: {
+      onSubmit: ({ value }) => check?.(value),
+      onSubmitAsync: ({ value }) =>
+        send(value, (requestId.current ??= newRequestId())).then(() => (requestId.current = undefined), codeOf),
+    },
+  });
+  const { values, isSubmitting, errorMap } = useStore(form.store, (state) => state);
+  const code = errorMap.onSubmit;
+  const clearRefusal = (): void => form.setErrorMap({ onSubmit: undefined });
+
+  function submit(): void {
+    if (form.state.isSubmitting) return;
+    clearRefusal();
+    void form.handleSubmit();
+  }
+
+  function change(name: keyof Values, value: unknown): void {
+    // Other values make it another request.
+    requestId.current = undefined;
+    form.setFieldValue(name as DeepKeys<Values>, value as DeepValue<Values, DeepKeys<Values>>);
+    clearRefusal();
+    onChange?.(form.state.values);
+  }
+
+  return {
+    field: (name) => ({
+      value: values[name],
+      onChangeText: (value) => change(name, value),
+      onSubmitEditing: submit,
+      error: code && fieldOf[code] === name ? sentence(code) : undefined,
+    }),
+    submit,
+    busy: isSubmitting,
+    problem: code && !fieldOf[code] ? code : undefined,
+  };
+}

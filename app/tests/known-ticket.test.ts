@@ -1,0 +1,40 @@
+import { fromCache, withProgress, withReply, withSnapshot } from '../src/features/ticket/known-ticket';
+
+const reply = (version, position, more = {}) => ({ id: 'a', number: 7, state: 'waiting', version, position, ...more });
+const progress = (version, more) => ({ version, ticket: { id: 'a', ...more } });
+const snapshot = (version, order) => ({
+  version,
+  order,
+  waits: [
+    [1, 10],
+    [9, 90],
+  ],
+  wait_step: 5,
+});
+
+const orders = (items) =>
+  items.length === 0
+    ? [[]]
+    : items.flatMap((item) => orders(items.filter((other) => other !== item)).map((rest) => [item, ...rest]));
+
+test('replies and broadcasts give the same ticket in whatever order they arrive', () => {
+  const news = [
+    (known) => withSnapshot(known, snapshot(11, '4-9')),
+    (known) => withReply(known, reply(12, 4, { on_my_way_at: null })),
+    (known) => withSnapshot(known, snapshot(13, '5,7-9')),
+    (known) => withProgress(known, progress(14, { on_my_way_at: 'now' })),
+  ];
+  for (const order of orders(news)) {
+    const known = order.reduce((sofar, arrive) => arrive(sofar), withReply(undefined, reply(10, 5)));
+    expect(known).toMatchObject({ position: 2, wait_minutes: 20, on_my_way_at: 'now' });
+  }
+});
+
+test('a late reply does not undo a call', () => {
+  const called = withProgress(withReply(undefined, reply(10, 1)), progress(11, { state: 'called' }));
+  expect(withReply(called, reply(10, 1)).state).toBe('called');
+});
+
+test('the server’s word replaces the cache, whatever version that had', () => {
+  expect(withReply(fromCache(reply(99, 5)), reply(3, 2))).toMatchObject({ version: 3, position: 2 });
+});

@@ -1,0 +1,105 @@
+/** @server */
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { I18nManager, Linking } from 'react-native';
+import { getClient } from '../src/api/client';
+import { App } from '../src/shell/app';
+
+const { server } = global;
+configure({ asyncUtilTimeout: 20_000 });
+
+function openApp(link = null, languageTag = 'en-GB') {
+  Linking.getInitialURL.mockResolvedValue(link);
+  getLocales.mockReturnValue([{ languageTag }]);
+  render(<App />);
+}
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const expectPosition = (position) =>
+  waitFor(() => expect(screen.getByTestId('ticket-position')).toHaveTextContent(position));
+
+// Updates come from a real network, at moments that no act() can wrap.
+beforeEach(() => void (global.IS_REACT_ACT_ENVIRONMENT = false));
+
+afterAll(async () => {
+  const client = await getClient();
+  await Promise.all([client.auth.stopAutoRefresh(), client.realtime.disconnect()]);
+});
+
+test('a guest joins by link, moves up, is called and is served', async () => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina');
+  openApp(`${server.url}/j/${venue.branch.join_code}`);
+
+  await tap('Take my place');
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  await type('Your name', 'Sam');
+  await tap('Take my place');
+  await expectPosition('2');
+  expect(screen.getByText('About 20 min')).toBeOnTheScreen();
+
+  await venue.here('call_next');
+  await expectPosition('1');
+  const called = await venue.here('call_next');
+  expect(await screen.findByText("It's your turn")).toBeOnTheScreen();
+  expect(screen.getByText(/^[45]:\d\d$/)).toBeOnTheScreen();
+  await venue.act('close_ticket', called, { outcome: 'served' });
+  expect(await screen.findByText('Thanks for your visit')).toBeOnTheScreen();
+});
+
+test('a ticket’s link opens it, and it is on Home when the app next starts', async () => {
+  const { secret } = await (await server.venue()).join(await server.guest());
+  openApp(`${server.url}/t#${secret}`);
+  await expectPosition('1');
+  screen.unmount();
+
+  openApp();
+  await tap(/Corner Café/);
+  await tap('Leave queue');
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Yes, leave' }));
+    expect(screen.queryByText('Leave the queue?')).toBeNull();
+  });
+  expect(await screen.findByText('You’ve left the line')).toBeOnTheScreen();
+  await tap('Back');
+  expect(await screen.findByText("Scan a venue's code to join its line.")).toBeOnTheScreen();
+});
+
+test('an Arabic phone gets Arabic, laid out right to left', async () => {
+  const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
+  const venue = await server.venue({ service_minutes: 60 });
+  await venue.walkIns('Lina');
+  openApp(`virtualqueue://j/${venue.branch.join_code}`, 'ar-SA');
+
+  await type('اسمك', 'سامي');
+  await tap('احجز دوري');
+  await expectPosition('٢');
+  expect(screen.getByText('حوالي ساعتين')).toBeOnTheScreen();
+  expect(forceRTL).toHaveBeenLastCalledWith(true);
+  expect(screen.root).toHaveStyle({ direction: 'rtl' });
+});
+
+test('an owner signs in, sets up, sees the code, calls and serves', async () => {
+  const email = 'owner@example.com';
+  openApp(null, 'fr-FR');
+  await tap('Business mode');
+  await type('Email', email);
+  await tap('Send code');
+  await screen.findByLabelText('Code');
+  await type('Code', await server.codeFor(email));
+  await tap('Sign in');
+  await type('Business name', 'The Barber');
+  await tap('Create business');
+
+  expect(await screen.findByLabelText('QR code for joining the line')).toBeOnTheScreen();
+  const join_code = screen.getByText(/\/j\//).props.children.split('/').at(-1);
+  await tap('Open the console');
+  const guest = await server.guest();
+  const { data: ticket } = await guest.rpc('join_queue', { join_code, display_name: 'Lina' });
+
+  await tap('Call next');
+  await tap('Served');
+  await waitFor(() => expect(screen.queryByText('Lina')).toBeNull());
+  expect((await guest.rpc('get_ticket', { ticket_id: ticket.id })).data.state).toBe('served');
+});

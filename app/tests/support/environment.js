@@ -1,0 +1,32 @@
+const { TestEnvironment } = require('jest-environment-node');
+const WebSocket = require('ws');
+
+/** A phone's environment with a real network. A test file marked `@server` gets a real server too. */
+module.exports = class extends TestEnvironment {
+  customExportConditions = ['require', 'react-native'];
+
+  constructor(config, context) {
+    super(config, context);
+    this.needsServer = 'server' in context.docblockPragmas;
+  }
+
+  async setup() {
+    await super.setup();
+    this.global.network = { fetch, Headers, Request, Response, AbortController, WebSocket };
+    if (!this.needsServer) return;
+
+    // An app is never told to stop, so its long timers must not keep the test run alive.
+    this.global.setTimeout = (...args) => setTimeout(...args).unref();
+    this.global.setInterval = (...args) => setInterval(...args).unref();
+
+    const { tsImport } = await import('tsx/esm/api');
+    const { startServer } = await tsImport('../../../test-support/server.ts', __filename);
+    this.global.server = this.server = await startServer();
+    this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
+  }
+
+  async teardown() {
+    await this.server?.remove();
+    await super.teardown();
+  }
+};

@@ -1,0 +1,68 @@
+import { defineConfig, type Plugin } from 'vite';
+import babel from 'vite-plugin-babel';
+import { compression } from 'vite-plugin-compression2';
+
+/** The entry only starts requests, so the page asks for the code that draws it alongside. */
+function preloadFirstScreen(): Plugin {
+  return {
+    name: 'preload-first-screen',
+    transformIndexHtml(_html, { bundle = {} }) {
+      const chunks = Object.values(bundle).filter((file) => file.type === 'chunk');
+      return chunks
+        .filter((chunk) => chunk.name === 'guest-pages')
+        .map(({ fileName }) => ({
+          tag: 'link',
+          attrs: { rel: 'modulepreload', crossorigin: true, href: `/${fileName}` },
+          injectTo: 'head',
+        }));
+    },
+  };
+}
+
+// Two builds of the same components: the whole app on React, and `--mode guest` on Preact, which is far lighter.
+export default defineConfig(({ mode, command }) => {
+  const isGuest = mode === 'guest';
+  const preact = [
+    { find: /^react(-dom)?$/, replacement: 'preact/compat' },
+    { find: 'react-dom/client', replacement: 'preact/compat/client' },
+    { find: 'react/jsx-runtime', replacement: 'preact/compat/jsx-runtime' },
+  ];
+  const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+  return {
+    root: `${import.meta.dirname}/web`,
+    define: { global: 'globalThis', __DEV__: command === 'serve' },
+    resolve: {
+      extensions,
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }, ...(isGuest ? preact : [])],
+    },
+    optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    plugins: [
+      babel({
+        include: /\/app\/(src|web)\/.*\.tsx?$/,
+        optimizeOnSSR: false,
+        babelConfig: {
+          babelrc: false,
+          configFile: false,
+          parserOpts: { plugins: ['typescript', 'jsx'] },
+          plugins: ['@lingui/babel-plugin-lingui-macro'],
+        },
+      }),
+      preloadFirstScreen(),
+      compression({ algorithms: ['brotliCompress', 'gzip'] }),
+    ],
+    build: {
+      target: ['safari15', 'chrome100', 'firefox100'],
+      outDir: '../../dist/web',
+      emptyOutDir: !isGuest,
+      assetsInlineLimit: 0,
+      chunkSizeWarningLimit: 1000,
+      reportCompressedSize: false,
+      rolldownOptions: {
+        input: `${import.meta.dirname}/web/${isGuest ? 'guest' : 'index'}.html`,
+        // Libraries mark their files "use client", which means nothing without server rendering.
+        onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
+      },
+    },
+  };
+});

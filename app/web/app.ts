@@ -1,0 +1,4 @@
+import { App } from '../src/shell/app';
+import { mount } from './mount';
+
+mount(App, {});

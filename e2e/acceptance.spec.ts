@@ -1,0 +1,161 @@
+import { desktop } from '../test-support/browser.ts';
+import { newEmail } from '../test-support/server.ts';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  joinLine,
+  joinUrl,
+  openConsole,
+  position,
+  scan,
+  signIn,
+  test,
+} from './fixtures.ts';
+
+test('check 2: a new branch with hours 09:00–17:00 shows its QR code, and is Open at 10:00', async ({
+  server,
+  clock,
+  newPage,
+}) => {
+  const owner = await newPage(desktop);
+  await owner.goto(server.url);
+  await button(owner, 'Business mode').click();
+  await signIn(owner, server, newEmail());
+  await field(owner, 'Business name').fill('Corner Café');
+  await owner.getByRole('radio', { name: 'Set hours' }).click();
+  await expect(field(owner, 'Tuesday opens')).toHaveValue('09:00');
+  await expect(field(owner, 'Tuesday closes')).toHaveValue('17:00');
+  await button(owner, 'Create business').click();
+
+  await expect(heading(owner, 'Branch settings')).toBeVisible();
+  await expect(owner.getByText('Open', { exact: true }).filter({ visible: true })).toBeVisible();
+  expect(await scan(owner)).toMatch(new RegExp(`^${server.url}/j/\\w{10}$`));
+
+  await clock.advance('7 hours');
+  await owner.reload();
+  await expect(owner.getByText('Closed', { exact: true })).toBeVisible();
+});
+
+test('check 3: with two waiting, a party of two is third, with a wait from service minutes', async ({
+  server,
+  newPage,
+}) => {
+  const [venue, guest] = [await server.venue({ service_minutes: 15 }), await newPage()];
+  await venue.walkIns('Lina', 'Omar');
+  await guest.goto(joinUrl(server, venue));
+  await expect(guest.getByRole('group', { name: 'Ahead of you' })).toContainText('2');
+
+  await field(guest, 'Your name').fill('Sam');
+  await button(guest, 'One more').click();
+  await button(guest, 'Take my place').click();
+  await expect(position(guest)).toHaveText('3');
+  await expect(guest.getByText('About 45 min', { exact: true })).toBeVisible();
+  expect((await venue.here('get_console')).waiting[2]).toMatchObject({ display_name: 'Sam', party_size: 2 });
+});
+
+test('check 4: scanning again opens the same ticket, and makes no other', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  const ticketUrl = guest.url();
+
+  const secondTab = await guest.context().newPage();
+  await secondTab.goto(joinUrl(server, venue));
+  await expect(position(secondTab)).toHaveText('1');
+  expect(secondTab.url()).toBe(ticketUrl);
+  expect((await venue.here('get_console')).waiting).toHaveLength(1);
+});
+
+test('check 6: a call reaches the guest by broadcast, with a countdown of the grace minutes', async ({
+  server,
+  clock,
+  newPage,
+}) => {
+  const venue = await server.venue({ grace_minutes: 7 });
+  const [staff, guest] = [await openConsole(await newPage(), server, venue), await newPage()];
+  const joined = [];
+  guest.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => /"ok"/.test(payload) && joined.push(payload)),
+  );
+  await joinLine(guest, server, venue);
+  await expect.poll(() => joined.join()).toContain('realtime:ticket:');
+
+  // With requests unanswered and time stopped, only the broadcast can bring the call.
+  await guest.route('**/rpc/*', () => undefined);
+  await guest.clock.setFixedTime(Date.now());
+  await clock.runFrom('2031-03-04T10:01:00+03:00');
+  await staff.getByRole('button', { name: /^Call Number 1/ }).click();
+
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+  await expect(guest.getByRole('timer')).toHaveText('7:00');
+});
+
+test('check 7: after a minute’s grace the ticket is a no-show, and leaves the called list', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue({ grace_minutes: 1 });
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  const guest = await joinLine(await newPage(), server, venue);
+  await button(staff, 'Call next').click();
+  await expect(staff.getByTestId('called-ticket')).toContainText('Sam');
+
+  // A real minute, so that the countdowns are seen to run on the server's time.
+  await expect(guest.getByRole('timer')).toHaveText(/^0:0\d$/, { timeout: 70_000 });
+  await expect(staff.getByTestId('called-ticket')).toHaveCount(0);
+  await expect(heading(guest, 'You missed your turn')).toBeVisible();
+  expect((await venue.here('get_console')).missed).toMatchObject([{ state: 'no_show' }]);
+
+  await button(staff, 'Bring back').click();
+  await expect(position(guest)).toHaveText('1');
+  await button(staff, 'Call next').click();
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+});
+
+test('check 8: a closed queue reads Closed and cannot be joined, until it opens', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue({ queue_state: 'closed' }), await newPage()];
+  await guest.goto(joinUrl(server, venue));
+  await expect(guest.getByText('Closed', { exact: true })).toBeVisible();
+  await expect(button(guest, 'Take my place')).toBeDisabled();
+
+  await venue.here('set_queue_state', { state: 'paused' });
+  await expect(guest.getByText('Not accepting joins')).toBeVisible();
+  await expect(button(guest, 'Take my place')).toBeDisabled();
+  await venue.here('set_queue_state', { state: 'open' });
+  await expect(button(guest, 'Take my place')).toBeEnabled();
+});
+
+test('check 10: on an Arabic device the text is Arabic and the layout mirrors, the ring included', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue({ name_en: 'Corner Café', name_ar: 'مقهى الركن' });
+  await venue.walkIns('Lina', 'Omar');
+  const guest = await newPage({ locale: 'ar-SA' });
+  const leftOf = async (locator) => (await locator.boundingBox()).x;
+  const ringStartsTowards = () =>
+    guest
+      .getByTestId('progress-ring')
+      .locator('path')
+      .evaluate((path) => (path.getPointAtLength(20).x < 0 ? 'left' : 'right'));
+
+  await guest.goto(joinUrl(server, venue));
+  await expect(guest.locator('html')).toHaveAttribute('dir', 'rtl');
+  expect(await leftOf(heading(guest, 'مقهى الركن'))).toBeGreaterThan(await leftOf(guest.getByText('مفتوح')));
+  await field(guest, 'اسمك').fill('سامي');
+  await field(guest, 'عدد الأشخاص').fill('٤');
+  await button(guest, 'احجز دوري').click();
+
+  await expect(position(guest)).toHaveText('٣');
+  await expect(guest.getByText('حوالي ٣٠ دقيقة', { exact: true })).toBeVisible();
+  expect(await guest.getByRole('main').innerText()).not.toMatch(/[a-z0-9]/i);
+  expect(await ringStartsTowards()).toBe('left');
+  expect((await venue.here('get_console')).waiting[2]).toMatchObject({ party_size: 4, locale: 'ar' });
+
+  await button(guest, 'English').click();
+  await expect(heading(guest, 'Corner Café')).toBeVisible();
+  expect(await ringStartsTowards()).toBe('right');
+  await guest.reload();
+  await expect(position(guest)).toHaveText('3');
+});

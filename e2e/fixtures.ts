@@ -1,0 +1,77 @@
+import { test as base, expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { phone } from '../test-support/browser.ts';
+import { installClock } from '../test-support/clock.ts';
+import { startServer } from '../test-support/server.ts';
+
+export { expect };
+
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.remove();
+    },
+    { scope: 'worker' },
+  ],
+
+  // Mid-morning, so that no test meets midnight. The browsers' clocks are then far from the server's.
+  clock: [
+    async ({ server }, provide) => {
+      const clock = await installClock(server.owner);
+      await clock.runFrom('2031-03-04T10:00:00+03:00');
+      await provide(clock);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a page in a browser of its own. Any script error or blocked resource in it fails the test. */
+  newPage: async ({ browser }, provide) => {
+    const [contexts, faults] = [[], []];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext({ ...phone, locale: 'en-GB', timezoneId: 'Asia/Riyadh', ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => faults.push(error.error().message));
+      context.on('console', (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const position = (page) => page.getByTestId('ticket-position');
+export const joinUrl = (server, { branch }) => `${server.url}/j/${branch.join_code}`;
+
+export async function signIn(page, server, email) {
+  await field(page, 'Email').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill(await server.codeFor(email));
+  await button(page, 'Sign in').click();
+}
+
+export async function openConsole(page, server, venue) {
+  await page.goto(`${server.url}/business/${venue.branch.id}`);
+  await signIn(page, server, venue.email);
+  await expect(button(page, 'Call next')).toBeVisible();
+  return page;
+}
+
+export async function joinLine(page, server, venue, name = 'Sam') {
+  await page.goto(joinUrl(server, venue));
+  await field(page, 'Your name').fill(name);
+  await button(page, 'Take my place').click();
+  await expect(position(page)).toBeVisible();
+  return page;
+}
+
+/** Reads the code from its pixels, as a phone would. */
+export async function scan(page) {
+  const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: /QR/ }).screenshot());
+  return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+}

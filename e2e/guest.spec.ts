@@ -1,0 +1,159 @@
+import { everyDay } from '../test-support/hours.ts';
+import { button, expect, field, heading, joinLine, joinUrl, position, test } from './fixtures.ts';
+
+test('bad input gets a sentence beside its field, keeps what was typed, and changes nothing', async ({
+  server,
+  newPage,
+}) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.goto(joinUrl(server, venue));
+  const attempts = [
+    ['Your name', '  ', 'Enter your name.', 'Sam'],
+    ['Your name', 'a'.repeat(31), 'The name must be 30 characters or fewer.', 'Sam'],
+    ['Party size', '21', 'Party size must be from 1 to 20.', ' ۲ '],
+    ['Note for the staff (optional)', 'a'.repeat(141), 'The note must be 140 characters or fewer.', ''],
+  ];
+
+  for (const [label, bad, sentence, good] of attempts) {
+    await field(guest, label).fill(bad);
+    await button(guest, 'Take my place').click();
+    await expect(field(guest, label)).toHaveAccessibleDescription(sentence);
+    await expect(field(guest, label)).toBeFocused();
+    await expect(field(guest, label)).toHaveValue(bad);
+    await field(guest, label).fill(good);
+    await expect(guest.getByRole('alert')).toHaveCount(0);
+  }
+
+  await field(guest, 'Party size').fill('none');
+  await field(guest, 'Party size').press('Enter');
+  await button(guest, 'العربية').click();
+  await expect(guest.getByRole('alert')).toHaveText('اختر عدد أشخاص بين ١ و٢٠.');
+  await expect(field(guest, 'اسمك')).toHaveValue('Sam');
+  expect((await venue.here('get_console')).version).toBe(venue.branch.version);
+});
+
+test('an unknown code or link says so', async ({ server, newPage }) => {
+  const guest = await newPage();
+  for (const path of ['/j/NOSUCHCODE', '/j/%E0%A4%A']) {
+    await guest.goto(server.url + path);
+    await expect(guest.getByText('This code isn’t in use.')).toBeVisible();
+  }
+  for (const path of ['/t', '/t#wrong']) {
+    await guest.goto(server.url + path);
+    await expect(guest.getByText('This ticket link is incomplete or has expired.')).toBeVisible();
+  }
+});
+
+test('outside hours, Join says when the venue opens', async ({ server, newPage }) => {
+  const [venue, guest] = [
+    await server.venue({ timezone: 'Asia/Riyadh', hours: everyDay('13:00', '02:00') }),
+    await newPage(),
+  ];
+  await guest.goto(joinUrl(server, venue));
+  await expect(guest.getByText(/It opens Tuesday,? (at )?1:00\sPM/)).toBeVisible();
+});
+
+test('a join whose reply is lost can be retried, and makes one ticket', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.route('**/rpc/join_queue', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await guest.goto(joinUrl(server, venue));
+  await field(guest, 'Your name').fill('Sam');
+  await button(guest, 'Take my place').click();
+  await expect(guest.getByRole('alert')).toContainText('Can’t reach the server');
+
+  await button(guest, 'Take my place').click();
+  await expect(position(guest)).toHaveText('1');
+  expect((await venue.here('get_console')).waiting).toHaveLength(1);
+});
+
+test('when no session can be started, the guest is told and can retry', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.route('**/auth/v1/signup', (route) => route.abort(), { times: 1 });
+  await guest.goto(joinUrl(server, venue));
+  await field(guest, 'Your name').fill('Sam');
+  await button(guest, 'Take my place').click();
+  await expect(guest.getByRole('alert')).toHaveText('Can’t start a session, retry.');
+  await button(guest, 'Take my place').click();
+  await expect(position(guest)).toHaveText('1');
+});
+
+test('if the rest of the page fails to load, the form recovers with what was typed', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.route(/guest-later/, (route) => route.abort(), { times: 1 });
+  await guest.goto(joinUrl(server, venue));
+  await field(guest, 'Your name').fill('Sam');
+
+  await expect(async () => {
+    if (!(await position(guest).isVisible())) await button(guest, 'Take my place').click({ timeout: 1000 });
+    await expect(position(guest)).toHaveText('1', { timeout: 2000 });
+  }).toPass({ timeout: 30_000 });
+  expect((await venue.here('get_console')).waiting).toMatchObject([{ display_name: 'Sam' }]);
+});
+
+test('a move in the line costs a guest no request', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await venue.walkIns('Lina', 'Omar');
+  const frames = [];
+  guest.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => frames.push(payload)));
+  await joinLine(guest, server, venue);
+  await expect.poll(() => frames.join()).toMatch(/realtime:line:[^\]]*"ok"/);
+
+  await guest.route('**/rpc/*', () => undefined);
+  await venue.here('call_next');
+  await expect(position(guest)).toHaveText('2');
+  await venue.here('set_queue_state', { state: 'closed' });
+  await expect(guest.getByText('Queue closed; staff will still serve those waiting.')).toBeVisible();
+});
+
+test('with no socket at all, the ticket still follows', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.routeWebSocket(/realtime/, (socket) => socket.close());
+  await joinLine(guest, server, venue);
+  await venue.here('call_next');
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+});
+
+test('the ticket’s link opens it in another browser, and leaving asks first', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const [guest, companion] = [await joinLine(await newPage(), server, venue), await newPage()];
+  await companion.goto(guest.url());
+
+  await button(companion, 'Leave queue').click();
+  await button(companion, 'Keep my place').click();
+  expect((await venue.here('get_console')).waiting).toHaveLength(1);
+  await button(companion, 'Leave queue').click();
+  await button(companion, 'Yes, leave').click();
+  await expect(heading(guest, 'You’ve left the line')).toBeVisible();
+});
+
+test('a place outlives a session that the server no longer accepts', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await server.sql(
+    'delete from auth.users where id = (select guest_id from tickets where branch_id = $1)',
+    venue.branch.id,
+  );
+
+  await guest.reload();
+  await venue.here('call_next');
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+});
+
+test('scanning after a visit that ended unseen gives a fresh form', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await guest.goto('about:blank');
+  await venue.act('close_ticket', await venue.here('call_next'), { outcome: 'served' });
+
+  await joinLine(guest, server, venue);
+  await expect(guest.getByTestId('ticket-number')).toHaveText('2');
+});
+
+test('Home lists the active ticket, and opens it at its private link', async ({ server, newPage }) => {
+  const guest = await joinLine(await newPage(), server, await server.venue());
+  const ticketUrl = guest.url();
+  await guest.goto(server.url);
+  await guest.getByRole('button', { name: /Corner Café/ }).click();
+  await expect(position(guest)).toHaveText('1');
+  await expect(guest).toHaveURL(ticketUrl);
+});

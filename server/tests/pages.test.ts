@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { serverForFile } from './support.ts';
+
+const server = await serverForFile();
+const get = (path, headers = {}) => fetch(server.url + path, { headers });
+const scriptOf = async (path) => /<script[^>]* src="([^"]+)"/.exec(await (await get(path)).text())[1];
+
+test('guest links get the light page, and every other page the app', async () => {
+  for (const path of ['/j/ABCDEFGHJK', '/j/ABCDEFGHJK/', '/j/ABCDEFGHJK?from=poster', '/t']) {
+    expect(await scriptOf(path)).toMatch(/^\/assets\/guest-/);
+  }
+  for (const path of ['/', '/business', '/business/any/settings'])
+    expect(await scriptOf(path)).toMatch(/^\/assets\/index-/);
+});
+
+test.each(['br', 'gzip'])('scripts come as %s, and are cached for good', async (encoding) => {
+  const response = await get(await scriptOf('/t'), { 'Accept-Encoding': encoding });
+  expect(Object.fromEntries(response.headers)).toMatchObject({
+    'content-encoding': encoding,
+    'content-type': expect.stringContaining('javascript'),
+    'cache-control': 'public, max-age=31536000, immutable',
+    vary: 'Accept-Encoding',
+  });
+});
+
+test('a page is compressed, and checked for changes each time', async () => {
+  const { headers } = await get('/t', { 'Accept-Encoding': 'br' });
+  expect([headers.get('Content-Encoding'), headers.get('Cache-Control')]).toEqual(['br', 'no-cache']);
+  expect((await get('/t', { 'Accept-Encoding': 'br', 'If-None-Match': headers.get('ETag') })).status).toBe(304);
+});
+
+test('pages allow only this server’s own scripts, and send no referrer', async () => {
+  const { headers } = await get('/j/ABCDEFGHJK');
+  const policy = headers.get('Content-Security-Policy');
+  expect(policy.split('; ')).toEqual(
+    expect.arrayContaining(["default-src 'none'", "script-src 'self'", "frame-ancestors 'none'"]),
+  );
+  expect(policy).not.toMatch(/unsafe|\*/);
+  expect(headers.get('Referrer-Policy')).toBe('no-referrer');
+});
+
+test.each(['/assets/gone.js', '/assets/gone', '/package.json', '/assets/..%2f..%2f..%2fpackage.json', '/%00.js'])(
+  '%s is not found, and that is not cached for good',
+  async (path) => {
+    const { status, headers } = await get(path);
+    expect([status, headers.get('Cache-Control')]).toEqual([404, null]);
+  },
+);
