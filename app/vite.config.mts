@@ -2,6 +2,9 @@ import { defineConfig, type Plugin } from 'vite';
 import babel from 'vite-plugin-babel';
 import { compression } from 'vite-plugin-compression2';
 
+// Lingui looks in the working folder, which for `npm run dev` is the one above.
+process.env.LINGUI_CONFIG = `${import.meta.dirname}/lingui.config.js`;
+
 /** The entry only starts requests, so the page asks for the code that draws it alongside. */
 function preloadFirstScreen(): Plugin {
   return {

@@ -44,8 +44,12 @@ async function restartServer(): Promise<void> {
     '--database-url': '',
   };
   server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'serve', ...Object.entries(flags).flat()], {
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  // Only the pages' port is for people.
+  server.stdout?.on('data', (text: Buffer) =>
+    process.stdout.write(String(text).replace(`:${apiPort}`, `:${pagesPort}`)),
+  );
 }
 
 await mkdir('dist/web', { recursive: true });
@@ -77,6 +81,5 @@ const pages = await createServer({
   },
 });
 await pages.listen();
-console.log(`Open http://127.0.0.1:${pagesPort}, which reloads as you save.`);
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopServer().then(() => process.exit()));
