@@ -90,9 +90,6 @@ async function startClaimed(dataFolder: string, onlyBinFolder: string | undefine
 
 /** Runs a private PostgreSQL on the data folder, reachable only through a socket of its own. */
 export async function startCluster(dataFolder: string, onlyBinFolder?: string): Promise<Cluster> {
-  if (process.platform === 'win32') {
-    throw new StartupError('On Windows, start Virtual Queue inside WSL, or set DATABASE_URL.');
-  }
   const release = await claimDataFolder(dataFolder);
   try {
     const cluster = await startClaimed(dataFolder, onlyBinFolder);
