@@ -63,6 +63,7 @@ export default defineConfig(({ mode, command }) => {
       reportCompressedSize: false,
       rolldownOptions: {
         input: `${import.meta.dirname}/web/${isGuest ? 'guest' : 'index'}.html`,
+        checks: { bundlerTimings: false },
         // Libraries mark their files "use client", which means nothing without server rendering.
         onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
       },

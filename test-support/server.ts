@@ -73,6 +73,7 @@ export async function startServer({ data = undefined, port = 0, args = [], ...op
     port,
     data,
     config,
+    child,
     printed,
     owner,
     postmaster,

@@ -8,6 +8,9 @@ export function logFailure(what: string, error: unknown): void {
   log.error({ reason: messageOf(error) }, what);
 }
 
+// A closed terminal or pipe is no reason to stop serving.
+process.stdout.on('error', () => undefined);
+
 /** A line for the person at the terminal. */
 export function say(line: string): void {
   process.stdout.write(`${line}\n`);

@@ -6,11 +6,12 @@ import { unwrap } from '../../test-support/server.ts';
 import { serverForFile } from './support.ts';
 
 const inbox = [];
-let mailIsDown = false;
+let mailServer = 'working';
 const smtp = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onMailFrom: (_address, _session, done) => done(mailIsDown ? new Error('Try later') : undefined),
+  onMailFrom: (_address, _session, done) =>
+    mailServer !== 'silent' && done(mailServer === 'refusing' ? new Error('Try later') : undefined),
   onData: (stream, _session, done) => simpleParser(stream).then((mail) => done(void inbox.push(mail))),
 });
 await once(smtp.listen(0, '127.0.0.1'), 'listening');
@@ -43,9 +44,12 @@ test('only the named owners create a business, and with none named nobody does',
   expect(await create(unnamed, 'owner@example.com')).toBe(403);
 });
 
-test('a code that could not be mailed is reported, and may be asked for again at once', async () => {
-  mailIsDown = true;
-  expect((await named.client().auth.signInWithOtp({ email: 'retry@example.com' })).error.status).toBe(503);
-  mailIsDown = false;
-  expect(await unwrap((await signInByMail(named, 'retry@example.com')).rpc('list_branches'))).toEqual([]);
-});
+test.each(['refusing', 'silent'])(
+  'a %s mail server is reported, and the code may be asked for again at once',
+  async (fault) => {
+    mailServer = fault;
+    expect((await named.client().auth.signInWithOtp({ email: 'retry@example.com' })).error.status).toBe(503);
+    mailServer = 'working';
+    expect(await unwrap((await signInByMail(named, 'retry@example.com')).rpc('list_branches'))).toEqual([]);
+  },
+);

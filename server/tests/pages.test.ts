@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { serverForFile } from './support.ts';
 
@@ -46,3 +49,14 @@ test.each(['/assets/gone.js', '/assets/gone', '/package.json', '/assets/..%2f..%
     expect([status, headers.get('Cache-Control')]).toEqual([404, null]);
   },
 );
+
+test.each(['bytes=99999999-', 'bytes=5-2'])('the range %s gets the whole page', async (Range) => {
+  expect((await get('/', { Range })).status).toBe(200);
+});
+
+test('an offer to upgrade to HTTP/2 is ignored', async () => {
+  const headers = { Connection: 'Upgrade', Upgrade: 'h2c', apikey: server.config.supabaseKey };
+  const sent = request(`${server.url}/rest/v1/rpc/get_venue`, { method: 'POST', headers }).end('{"join_code":"x"}');
+  const [response] = await once(sent, 'response');
+  expect(await json(response)).toMatchObject({ message: 'venue_not_found' });
+});

@@ -31,6 +31,18 @@ describe('one clear line', () => {
     expect((await fetch(`${running.url}/healthz`)).status).toBe(200);
   });
 
+  test('for a second server while the first is suspended', async () => {
+    running.child.kill('SIGSTOP');
+    onTestFinished(() => void running.child.kill('SIGCONT'));
+    await expectOneLine(['--data', running.data], /^Another Virtual Queue server is using/);
+  });
+
+  test('for a data folder whose database has been emptied', async () => {
+    const data = await scratchFolder();
+    await mkdir(join(data, 'postgres'));
+    await expectOneLine(['--data', data], /^Cannot use the database in .*PG_VERSION/);
+  });
+
   test('for a database that does not exist', () => {
     const env = { DATABASE_URL: socketUrl(running.postmaster.socketFolder, 'virtual_queue', 'absent') };
     return expectOneLine([], /^Cannot use the database: database "absent" does not exist/, { env });
@@ -105,6 +117,14 @@ test('when PostgreSQL stops it is started again, and broadcasts resume', async (
   await until(() => statuses.length > 1 && statuses.at(-1) === 'SUBSCRIBED', 'the channel to come back');
   await venue.walkIns('Sam');
   await expect.poll(() => heard).toHaveLength(1);
+});
+
+test('it keeps serving when nothing reads its output any more', async () => {
+  const server = await startServer();
+  onTestFinished(server.remove);
+  server.child.stdout.destroy();
+  for (const email of ['a@example.com', 'b@example.com']) await unwrap(server.client().auth.signInWithOtp({ email }));
+  expect((await fetch(`${server.url}/healthz`)).status).toBe(200);
 });
 
 test('data from another version is refused, untouched', async () => {

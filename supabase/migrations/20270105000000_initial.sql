@@ -20,8 +20,8 @@ create type public.device_platform as enum ('ios', 'android', 'web');
 create type public.ticket_source as enum ('qr', 'remote', 'walk_in');
 create type public.ticket_state as enum ('waiting', 'called', 'served', 'no_show', 'left', 'removed');
 
--- Set when a timer ended the ticket, and no person did.
-create type public.close_reason as enum ('grace_expired', 'day_ended');
+-- Set when a timer ended the ticket, or staff recorded its service afterwards.
+create type public.close_reason as enum ('grace_expired', 'day_ended', 'recorded_late');
 
 create type public.ticket_action as enum (
   'joined', 'updated', 'called', 'called_again', 'skipped', 'arrived',
@@ -168,6 +168,8 @@ create table public.tickets (
   secret text unique,
   replaced_by uuid references public.tickets,
   joined_at timestamptz not null,
+  -- Later than joined_at for a guest who was brought back.
+  issued_at timestamptz not null,
   expires_at timestamptz not null,
   on_my_way_at timestamptz,
   called_at timestamptz,
@@ -296,6 +298,7 @@ create table private.invitations (
   branch_id uuid not null references public.branches on delete cascade,
   email text not null,
   role public.staff_role not null,
+  invited_by uuid not null,
   expires_at timestamptz not null,
   primary key (branch_id, email)
 );
@@ -545,12 +548,15 @@ end $$;
 
 -- schemas/3-rules/input/parse_email.sql
 
+-- Only addresses that can sign in. A space inside one is a slip that could invite a stranger.
 create function private.parse_email(typed text) returns text
 language plpgsql immutable set search_path = '' as $$
 declare
   email text := lower(private.plain_token(typed));
 begin
-  if email is null or length(email) > 254 or email !~ '^[^@,;<>]+@[^@,;<>]+\.[^@,;<>.]+$' then
+  if email is null or length(email) > 254 or typed ~ '\w\s+\w'
+    or email !~ '^[a-z0-9.!#$%&''*+/=?^_`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$'
+  then
     raise 'invalid_email';
   end if;
   return email;
@@ -640,9 +646,13 @@ begin
     raise '%', too_long;
   end if;
   -- Direction controls could reorder the text around a name.
-  tidy := regexp_replace(typed, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]', '', 'g');
+  tidy := regexp_replace(typed, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb]', '', 'g');
   tidy := regexp_replace(tidy, '[\u0001-\u0020\u007f-\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000]+', ' ', 'g');
-  tidy := normalize(btrim(tidy), nfc);
+  tidy := btrim(tidy);
+  -- normalize() takes seconds on a long run of accents.
+  if length(tidy) <= 500 then
+    tidy := normalize(tidy, nfc);
+  end if;
   seen := private.visible_length(tidy);
   if seen > max_length then
     raise '%', too_long;
@@ -673,6 +683,10 @@ end $$;
 create function private.plain_token(typed text) returns text
 language plpgsql immutable set search_path = '' as $$
 begin
+  -- normalize() takes seconds on a long run of accents. No caller accepts this mark, and each has its own refusal.
+  if length(typed) > 300 then
+    return '?';
+  end if;
   return translate(
     regexp_replace(normalize(typed, nfkc), '[\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]', '', 'g'),
     '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫', '01234567890123456789.'
@@ -749,10 +763,10 @@ begin
   -- Accents, Hebrew and Arabic vowel marks, fillers, variation selectors, skin tones and flag tags.
   value := regexp_replace(value,
     '[\u00ad\u0300-\u036f\u0483-\u0489\u0591-\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u08ca-\u08ff'
-    '\u115f-\u11ff\u1dc0-\u1dff\u200c\u20d0-\u20ff\u2800\u3099\u309a\u3164\ufe00-\ufe2f\uffa0'
+    '\u115f-\u11ff\u17b4\u17b5\u180b-\u180f\u1dc0-\u1dff\u200c\u20d0-\u20ff\u2800\u3099\u309a\u3164\ufe00-\ufe2f\uffa0'
     '\U0001f3fb-\U0001f3ff\U000e0000-\U000e01ef]', '', 'g');
-  -- Whatever a joiner attaches to the character before it.
-  value := regexp_replace(value, '\u200d+.?', '', 'g');
+  -- Joiners, and the emoji that they attach to the one before.
+  value := regexp_replace(value, '\u200d[\u2190-\u2bff\U0001f000-\U0001faff]?', '', 'g');
   -- A flag, or a syllable of the South and South-East Asian scripts.
   return length(regexp_replace(value, '[\U0001f1e6-\U0001f1ff]{2}|[\u0900-\u109f\u1780-\u1cff]{1,6}', 'x', 'g'));
 end $$;
@@ -837,6 +851,7 @@ end $$;
 -- schemas/3-rules/line/measure_service.sql
 
 -- The mean time from call to close over the last 20 served, once there are 5.
+-- Late bookkeeping is left out: one ticket closed the next morning would spoil the next 20 quotes.
 create function private.measure_service(line_id uuid) returns void
 language plpgsql set search_path = '' as $$
 #variable_conflict use_variable
@@ -846,6 +861,7 @@ begin
     from (
       select t.closed_at - t.called_at as took from public.tickets t
       where t.line_id = line_id and t.state = 'served' and t.close_reason is null and t.replaced_by is null
+        and t.closed_at - t.called_at <= interval '240 minutes'
       order by t.closed_at desc limit 20
     ) recent
     having count(*) >= 5
@@ -1274,12 +1290,12 @@ begin
 
   insert into public.tickets (
     id, branch_id, line_id, guest_id, number, service_day, place, display_name, party_size, note, locale,
-    source, quoted_position, quoted_minutes, secret, joined_at, expires_at
+    source, quoted_position, quoted_minutes, secret, joined_at, issued_at, expires_at
   ) values (
     draft.id, branch.id, line.id, draft.guest_id, private.take_number(branch, day), day, branch.version + 1,
     draft.display_name, draft.party_size, draft.note, draft.locale,
     draft.source, waiting + 1, private.wait_minutes(line.id, waiting + 1), private.random_secret(),
-    moment, private.ticket_expiry(branch, day, moment)
+    moment, moment, private.ticket_expiry(branch, day, moment)
   ) returning * into ticket;
 
   if ticket.guest_id is not null then
@@ -1525,13 +1541,13 @@ end $$;
 
 -- schemas/3-rules/time/ticket_expiry.sql
 
--- When a later day's shift next opens after a closure, or 24 hours after joining.
-create function private.ticket_expiry(branch public.branches, service_day date, joined_at timestamptz)
+-- When a later day's shift next opens after a closure, or 24 hours after the ticket was issued.
+create function private.ticket_expiry(branch public.branches, service_day date, issued_at timestamptz)
 returns timestamptz
 language plpgsql stable set search_path = '' as $$
 declare
   moment timestamptz := private.now();
-  latest timestamptz := joined_at + interval '24 hours';
+  latest timestamptz := issued_at + interval '24 hours';
   open_until timestamptz := '-infinity';
   shift record;
 begin
@@ -1640,8 +1656,10 @@ begin
   if request.is_repeat then
     return private.ticket_reply(request.result_id);
   elsif ended.closed_at is null or ended.replaced_by is not null or exists (
-    select from public.ticket_holders h
-    where h.ticket_id = ticket_id and private.active_ticket_of(h.user_id, ended.branch_id) is not null
+    -- A companion who already had a ticket of their own has not rejoined.
+    select from public.ticket_holders h join public.tickets t on t.guest_id = h.user_id
+    where h.ticket_id = ticket_id and t.branch_id = ended.branch_id and t.closed_at is null
+      and t.issued_at >= ended.closed_at
   ) then
     raise 'guest_already_back';
   elsif ended.closed_at <= private.bring_back_since() then
@@ -1656,7 +1674,8 @@ begin
   fresh.close_reason := null;
   fresh.closed_at := null;
   fresh.service_day := greatest(ended.service_day, private.open_shift_day(branch, private.now()));
-  fresh.expires_at := private.ticket_expiry(branch, fresh.service_day, private.now());
+  fresh.issued_at := private.now();
+  fresh.expires_at := private.ticket_expiry(branch, fresh.service_day, fresh.issued_at);
   if not as_served then
     fresh.counter_id := null;
     fresh.called_at := null;
@@ -1674,10 +1693,11 @@ begin
   insert into public.ticket_holders
   select fresh.id, h.user_id, h.platform, h.device_token, h.added_at from public.ticket_holders h
   where h.ticket_id = ticket_id;
+  update public.feedback f set ticket_id = fresh.id where f.ticket_id = ticket_id;
 
   perform private.record_change(ended, 'brought_back');
   if as_served then
-    perform private.finish_ticket(fresh.id, 'served');
+    perform private.finish_ticket(fresh.id, 'served', 'recorded_late');
   elsif ended.state = 'served' then
     perform private.measure_service(ended.line_id);
   end if;
@@ -1808,15 +1828,14 @@ begin
   insert into public.lines (branch_id, is_main, created_at) values (created.id, true, moment);
   insert into public.staff_members values (created.id, auth.uid(), 'owner', moment);
 
-  -- A branch with no name in either language takes `name`, or the business's, filed under its script.
-  if branch ?| '{name_en,name_ar}' then
-    created.name_en := null;
-  else
-    name := coalesce(private.parse_text(branch ->> 'name', 80, 'branch_name_too_long'), name);
-    branch := branch - 'name' || '{"name_en": null}'
-      || jsonb_build_object(case when name ~ '[\u0600-\u06ff]' then 'name_ar' else 'name_en' end, name);
-  end if;
-  perform private.save_branch_settings(created, branch);
+  -- A bare `name` is filed under its script. With no name at all, the branch takes the business's.
+  name := coalesce(
+    private.parse_text(branch ->> 'name', 80, 'branch_name_too_long'),
+    case when not branch ?| '{name_en,name_ar}' then name end
+  );
+  created.name_en := case when name !~ '[\u0600-\u06ff]' then name end;
+  created.name_ar := case when name ~ '[\u0600-\u06ff]' then name end;
+  perform private.save_branch_settings(created, branch - 'name');
   return private.branch_reply(created.id);
 end $$;
 
@@ -1912,9 +1931,11 @@ begin
       branch_id,
       private.parse_email(email),
       private.parse_choice(role, '{owner,staff}', 'invalid_role')::public.staff_role,
+      auth.uid(),
       private.now() + interval '14 days'
     )
-    on conflict on constraint invitations_pkey do update set role = excluded.role, expires_at = excluded.expires_at;
+    on conflict on constraint invitations_pkey
+    do update set role = excluded.role, invited_by = excluded.invited_by, expires_at = excluded.expires_at;
   end if;
 end $$;
 
@@ -2085,9 +2106,10 @@ begin
     if not found then
       raise 'staff_not_found';
     end if;
-    -- Or a second, unopened invitation would let them straight back in.
+    -- Or an unopened invitation, to them or from them, would let them straight back in.
     delete from private.invitations i
-    where i.branch_id = branch_id and i.email = (select lower(u.email) from auth.users u where u.id = user_id);
+    where i.branch_id = branch_id
+      and (i.invited_by = user_id or i.email = (select lower(u.email) from auth.users u where u.id = user_id));
     -- Their open console rereads, and is refused.
     perform private.publish(branch_id);
   end if;
@@ -2146,7 +2168,7 @@ declare
   ticket public.tickets := private.lock_ticket_as('holder', ticket_id);
 begin
   if private.is_new_request(request_id, 'submit_feedback', ticket_id) then
-    if ticket.state <> 'served' then
+    if ticket.state <> 'served' or ticket.replaced_by is not null then
       raise 'ticket_not_served';
     elsif ticket.closed_at < private.now() - interval '48 hours' then
       raise 'feedback_too_late';
@@ -2181,7 +2203,7 @@ begin
   if private.is_new_request(request_id, 'update_branch', branch_id) then
     branch := private.save_branch_settings(branch, changes);
     if changes ?| '{hours,timezone}' then
-      update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.joined_at)
+      update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.issued_at)
       where t.branch_id = branch_id and t.closed_at is null;
     end if;
     perform private.publish(branch_id, array(select l.id from public.lines l where l.branch_id = branch_id));

@@ -98,10 +98,10 @@ test('in a short line a skipped guest goes last, ahead of later arrivals', async
 describe('bringing back', () => {
   async function missedGuest() {
     const venue = await newVenue({ grace_minutes: 1 });
-    const [missed] = await venue.fill(3);
+    const [missed, companion] = await venue.fill(3);
     await venue.callNext();
     await after('1 minute');
-    return { venue, missed };
+    return { venue, missed, companion };
   }
 
   test('issues a new ticket with the same number, place and link', async () => {
@@ -128,6 +128,32 @@ describe('bringing back', () => {
     const { venue, missed } = await missedGuest();
     await after('1 hour');
     expect(await refusalOf(venue.act('bring_back', missed))).toBe('too_late_to_bring_back');
+  });
+
+  test('is not stopped by a companion’s own ticket', async () => {
+    const { venue, missed, companion } = await missedGuest();
+    await companion.guest.rpc('open_ticket', { secret: missed.secret });
+    expect(await venue.act('bring_back', missed)).toMatchObject({ position: 1 });
+  });
+
+  test('does not let one visit be rated twice', async () => {
+    const venue = await newVenue();
+    const { guest } = await venue.join();
+    const rate = ({ id }) => refusalOf(guest.rpc('submit_feedback', { ticket_id: id, stars: 1 }));
+    const served = await venue.close(await venue.callNext(), 'served');
+    expect(await rate(served)).toBe('accepted');
+    const fresh = await venue.act('bring_back', served, { state: 'served' });
+    expect([await rate(fresh), await rate(served)]).toEqual(['feedback_already_given', 'ticket_not_served']);
+  });
+
+  test('gives an expired ticket another day, which a change of hours does not take away', async () => {
+    const venue = await newVenue();
+    const ticket = await venue.join();
+    await after('24 hours');
+    await venue.act('bring_back', ticket);
+    await venue.update({ hours: venue.branch.hours });
+    await after('23 hours');
+    expect(await venue.order()).toEqual([1]);
   });
 
   test('takes a new number if the new day has given the old one away', async () => {

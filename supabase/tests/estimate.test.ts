@@ -81,3 +81,12 @@ test.each([1, 7, 20, 240])('a snapshot gives each guest the database’s figures
     expect(standingIn(snapshot, ticket.number)).toEqual(position ? { position, waitMinutes: wait_minutes } : undefined);
   }
 });
+
+test('service that is recorded late stays out of the estimate', async () => {
+  const venue = await newVenue({ grace_minutes: 1 });
+  await serve(venue, 5, 5, 5, 5, 5, 241);
+  const missed = await venue.act('call_ticket', await venue.walkIn());
+  await clock.advance('50 minutes').then(runTimedWork);
+  await venue.act('bring_back', missed, { state: 'served' });
+  expect((await venue.status()).wait_minutes).toBe(5);
+});

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { everything, newGuest, newVenue, refusalOf, signedOut } from './support/world.ts';
+import { everything, newGuest, newVenue, refusalOf, signedOut, sql } from './support/world.ts';
 
 describe('joining', () => {
   test.each([
@@ -36,9 +36,21 @@ describe('joining', () => {
   });
 
   test.each([
-    ['name_required', 'display_name', ['', ' \n', null, '\u200b\u200d', '\u3164', '\u0301 \u0301']],
-    ['name_too_long', 'display_name', ['a'.repeat(31), 'م'.repeat(31), '😀'.repeat(31), `a${'\u0301'.repeat(999)}`]],
-    ['invalid_party_size', 'party_size', [0, 21, -1, 2.5, '', 'two', '1 2', '1e1', null, 1e30, true, [2]]],
+    [
+      'name_required',
+      'display_name',
+      ['', ' \n', null, '\u200b\u200d', '\u3164', '\u0301 \u0301', '\u180e\u17b4\ufff9\u206a'],
+    ],
+    [
+      'name_too_long',
+      'display_name',
+      ['a'.repeat(31), 'م'.repeat(31), '😀'.repeat(31), 'a\u200d'.repeat(31), `a${'\u0301'.repeat(999)}`],
+    ],
+    [
+      'invalid_party_size',
+      'party_size',
+      [0, 21, -1, 2.5, '', 'two', '1 2', '1e1', null, 1e30, true, [2], `2${' '.repeat(300)}`],
+    ],
     ['note_too_long', 'note', ['a'.repeat(141)]],
     ['invalid_locale', 'locale', ['fr', '']],
     ['venue_not_found', 'join_code', ['', 'NOSUCHCODE', '%', null]],
@@ -99,4 +111,23 @@ describe('branch settings', () => {
       expect([changes, await refusalOf(venue.update(changes))]).toEqual([changes, refusal]);
     expect(await everything()).toEqual(before);
   });
+});
+
+test.each([
+  'sam lee@example.com',
+  'a@b..com',
+  'mailto:a@example.com',
+  '"a@example.com',
+  'أحمد@example.com',
+  'a@example',
+  null,
+])('an invitation to %j is refused, as signing in with it would be', async (email) => {
+  const { owner, here } = await newVenue();
+  expect(await refusalOf(owner.rpc('invite_staff', { ...here, email }))).toBe('invalid_email');
+});
+
+test('text too long to be a value is never normalised, which would hold the branch’s lock for seconds', async () => {
+  const accents = `e${'\u0301'.repeat(2000)}${'\u0316'.repeat(2000)}`;
+  const parsed = await sql(`select private.plain_token($1) as token, private.parse_text($1, 500, '') as text`, accents);
+  expect(parsed).toEqual([{ token: '?', text: accents }]);
 });

@@ -13,6 +13,10 @@ test('a new branch is open at once, under its business’s name', async () => {
 test('a branch’s name is filed under its script, and needs only one language', async () => {
   expect((await newVenue({ name: 'مقهى الركن' })).branch).toMatchObject({ name_en: null, name_ar: 'مقهى الركن' });
   expect((await newVenue({ name_ar: 'الركن' })).branch).toMatchObject({ name_en: null, name_ar: 'الركن' });
+  expect((await newVenue({ name: 'Corner', name_ar: 'الركن' })).branch).toMatchObject({
+    name_en: 'Corner',
+    name_ar: 'الركن',
+  });
 });
 
 test('the third guest is third, and keeps the quote that they were given', async () => {

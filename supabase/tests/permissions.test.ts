@@ -112,6 +112,14 @@ describe('staff', () => {
     expect(await refusalOf(clerk.rpc('get_console', venue.here))).toBe('not_allowed');
   });
 
+  test('a removed owner’s invitations go with them', async () => {
+    const [venue, friend] = [await newVenue(), await newAccount()];
+    const partner = await venue.hire('owner');
+    await partner.rpc('invite_staff', { ...venue.here, email: friend.email, role: 'owner' });
+    await venue.owner.rpc('remove_staff', { ...venue.here, user_id: partner.id });
+    expect(await friend.rpc('list_branches')).toEqual([]);
+  });
+
   test('the business’s owner can be neither removed nor demoted', async () => {
     const venue = await newVenue();
     const partner = await venue.hire('owner');

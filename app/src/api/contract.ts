@@ -66,7 +66,7 @@ const branchChanges = v.partial(
 const ticketProgress = v.strictObject({
   id,
   state: v.picklist(['waiting', 'called', 'served', 'no_show', 'left', 'removed']),
-  close_reason: v.nullable(v.picklist(['grace_expired', 'day_ended'])),
+  close_reason: v.nullable(v.picklist(['grace_expired', 'day_ended', 'recorded_late'])),
   counter_id: v.nullable(id),
   on_my_way_at: v.nullable(time),
   called_at: v.nullable(time),

@@ -33,7 +33,12 @@ export function createMailer({ smtpUrl, mailFrom, publicUrl }: Settings): Mailer
     delivery: 'email',
     sendCode: async (email, code, lifetimeMinutes) => {
       const { createTransport } = await import('nodemailer');
-      const transport = createTransport({ url: smtpUrl, connectionTimeout: 6000, greetingTimeout: 6000 });
+      const transport = createTransport({
+        url: smtpUrl,
+        connectionTimeout: 6000,
+        greetingTimeout: 6000,
+        socketTimeout: 6000,
+      });
       await transport.sendMail({ from, to: { name: '', address: email }, ...letter(code, lifetimeMinutes) });
     },
   };

@@ -37,7 +37,8 @@ function createPool(connectionString: string, max: number, setUp?: string): pg.P
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, though its types say void
     onConnect: async (client) => setUp && client.query(setUp),
   });
-  return pool.on('error', (error) => logFailure('lost a database connection', error));
+  // An ended pool's connections may still be closing when PostgreSQL stops.
+  return pool.on('error', (error) => pool.ending || logFailure('lost a database connection', error));
 }
 
 async function checkServer(owner: pg.Pool): Promise<void> {

@@ -1,9 +1,20 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import { createServer, IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { messageOf, StartupError } from '../startup-error.ts';
 
 type Handler = (request: IncomingMessage, response: ServerResponse) => unknown;
+
+/** Node would hand every upgrade to the WebSocket server. An offer of HTTP/2 must simply be ignored. */
+class Request extends IncomingMessage {
+  get upgrade(): boolean {
+    return this.headers.upgrade?.toLowerCase() === 'websocket' && /\bupgrade\b/i.test(this.headers.connection ?? '');
+  }
+
+  set upgrade(_offered: boolean) {
+    // The headers decide.
+  }
+}
 
 export interface Listening {
   server: Server;
@@ -27,7 +38,9 @@ function explain(error: unknown, host: string, port: number): string {
 export async function listen(host: string, port: number): Promise<Listening> {
   let handler: Handler = (_, response) => response.writeHead(503, { 'Retry-After': '1' }).end('Starting');
   // A guest's connection stays open while they type, which saves a handshake when they join.
-  const server = createServer({ keepAliveTimeout: 60_000 }, (request, response) => handler(request, response));
+  const server = createServer({ keepAliveTimeout: 60_000, IncomingMessage: Request }, (request, response) =>
+    handler(request, response),
+  );
 
   try {
     await once(server.listen({ host, port, backlog: 4096 }), 'listening');

@@ -12,6 +12,8 @@ const guestPages = ['/j/:code', '/j/:code/', '/t', '/t/'];
 function fromBuild(cacheControl: string, path?: string): MiddlewareHandler {
   const files = serveStatic({ root: webBuildFolder, path, precompressed: true });
   return async (c, next) => {
+    // Pages are small and are wanted whole, and serveStatic throws on a range that it cannot meet.
+    c.req.raw.headers.delete('Range');
     const response = await files(c, () => Promise.resolve());
     if (!response) return next();
     response.headers.set('Cache-Control', cacheControl);

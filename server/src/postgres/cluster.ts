@@ -3,9 +3,9 @@ import { chown, lstat, mkdir, readFile, rename, rm, stat } from 'node:fs/promise
 import { join } from 'node:path';
 import pg from 'pg';
 import { say } from '../log.ts';
-import { StartupError } from '../startup-error.ts';
+import { messageOf, StartupError } from '../startup-error.ts';
 import { type Account, postgresAccount } from './account.ts';
-import { claimDataFolder } from './data-folder.ts';
+import { claimDataFolder, shortPathFor } from './data-folder.ts';
 import { findOrInstallBinaries } from './install.ts';
 import { stopLeftover } from './postmaster-file.ts';
 import { type Installation, runOnCluster } from './programs.ts';
@@ -73,9 +73,12 @@ async function startClaimed(dataFolder: string, onlyBinFolder: string | undefine
   const installation = { binFolder: binaries.folder, account, logFile: join(dataFolder, 'postgres.log') };
   if (!exists) await createCluster(installation, folder);
 
-  // A socket's path is limited to about 100 bytes, which the data folder's may exceed.
-  const { dev, ino } = await stat(folder);
-  const socketFolder = `/tmp/virtual-queue-${process.getuid?.()}-${dev}-${ino}`;
+  const owner = account?.uid ?? process.getuid?.();
+  if ((await stat(folder)).uid !== owner) {
+    throw new StartupError(`${folder} belongs to another user. As root, run: chown -R ${owner} "${folder}"`);
+  }
+
+  const socketFolder = await shortPathFor(folder);
   await stopLeftover(folder, socketFolder);
   await makePrivateFolder(socketFolder, account);
 
@@ -95,7 +98,8 @@ export async function startCluster(dataFolder: string, onlyBinFolder?: string): 
     const cluster = await startClaimed(dataFolder, onlyBinFolder);
     return { ...cluster, stop: () => cluster.stop().finally(release) };
   } catch (error) {
-    await release();
-    throw error;
+    release();
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(`Cannot use the database in ${dataFolder}: ${messageOf(error)}.`, { cause: error });
   }
 }

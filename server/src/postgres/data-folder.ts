@@ -1,24 +1,44 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
-import { lock } from 'proper-lockfile';
-import { logFailure } from '../log.ts';
+import { once } from 'node:events';
+import { mkdir, rm, stat } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
 import { messageOf, StartupError } from '../startup-error.ts';
 
-/** Makes the folder and keeps other servers out of it. Returns the release. */
-export async function claimDataFolder(folder: string): Promise<() => Promise<void>> {
+/** Where a folder's sockets go. A socket's path is limited to about 100 bytes, which the folder's own may exceed. */
+export async function shortPathFor(folder: string): Promise<string> {
+  const { dev, ino } = await stat(folder);
+  return `/tmp/virtual-queue-${process.getuid?.()}-${dev}-${ino}`;
+}
+
+export function isListening(socketPath: string): Promise<boolean> {
+  const socket = connect(socketPath);
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+}
+
+/**
+ * Makes the folder and keeps other servers out of it. Returns the release. The lock is a listening socket,
+ * which a suspended server keeps and a killed one loses at once, whatever the clock does.
+ */
+export async function claimDataFolder(folder: string): Promise<() => void> {
   try {
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    return await lock(folder, {
-      lockfilePath: join(folder, 'server.lock'),
-      // Waits just long enough for a killed server's lock to go stale.
-      stale: 3000,
-      update: 1000,
-      retries: { retries: 18, factor: 1, minTimeout: 250 },
-      onCompromised: (error) => logFailure('lost the lock on the data folder', error),
+    const path = `${await shortPathFor(folder)}.lock`;
+    const lock = createServer((socket) => socket.destroy());
+    const take = (): Promise<unknown> => once(lock.listen(path), 'listening');
+
+    await take().catch(async (error: unknown) => {
+      if (await isListening(path)) throw error;
+      await rm(path, { force: true });
+      await take();
     });
+    return () => void lock.close();
   } catch (error) {
     throw new StartupError(
-      (error as NodeJS.ErrnoException).code === 'ELOCKED'
+      (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
         ? `Another Virtual Queue server is using ${folder}. Stop it, or choose another folder with --data.`
         : `Cannot keep data in ${folder} (${messageOf(error)}). Choose another folder with --data.`,
     );

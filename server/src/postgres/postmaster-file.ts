@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { connect } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isListening } from './data-folder.ts';
 
 interface Postmaster {
   pid: number;
@@ -17,23 +16,13 @@ export async function readPostmaster(folder: string): Promise<Postmaster | undef
   return socketFolder ? { pid: Number(pid), socketFolder, ready: status?.trim() === 'ready' } : undefined;
 }
 
-function answers({ socketFolder }: Postmaster): Promise<boolean> {
-  const socket = connect(join(socketFolder, '.s.PGSQL.5432'));
-  return once(socket, 'connect')
-    .then(
-      () => true,
-      () => false,
-    )
-    .finally(() => socket.destroy());
-}
-
 /**
  * Stops a PostgreSQL that outlived its server. Its socket must answer, since a bare process id may have
  * been reused, and its folder must be this one, since a copied folder names the original's process.
  */
 export async function stopLeftover(folder: string, socketFolder: string): Promise<void> {
   const leftover = await readPostmaster(folder);
-  if (leftover?.socketFolder !== socketFolder || !(await answers(leftover))) return;
+  if (leftover?.socketFolder !== socketFolder || !(await isListening(join(socketFolder, '.s.PGSQL.5432')))) return;
 
   try {
     process.kill(leftover.pid, 'SIGINT');

@@ -5,8 +5,8 @@ create type public.device_platform as enum ('ios', 'android', 'web');
 create type public.ticket_source as enum ('qr', 'remote', 'walk_in');
 create type public.ticket_state as enum ('waiting', 'called', 'served', 'no_show', 'left', 'removed');
 
--- Set when a timer ended the ticket, and no person did.
-create type public.close_reason as enum ('grace_expired', 'day_ended');
+-- Set when a timer ended the ticket, or staff recorded its service afterwards.
+create type public.close_reason as enum ('grace_expired', 'day_ended', 'recorded_late');
 
 create type public.ticket_action as enum (
   'joined', 'updated', 'called', 'called_again', 'skipped', 'arrived',

@@ -24,6 +24,8 @@ create table public.tickets (
   secret text unique,
   replaced_by uuid references public.tickets,
   joined_at timestamptz not null,
+  -- Later than joined_at for a guest who was brought back.
+  issued_at timestamptz not null,
   expires_at timestamptz not null,
   on_my_way_at timestamptz,
   called_at timestamptz,

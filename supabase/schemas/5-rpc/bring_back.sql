@@ -14,8 +14,10 @@ begin
   if request.is_repeat then
     return private.ticket_reply(request.result_id);
   elsif ended.closed_at is null or ended.replaced_by is not null or exists (
-    select from public.ticket_holders h
-    where h.ticket_id = ticket_id and private.active_ticket_of(h.user_id, ended.branch_id) is not null
+    -- A companion who already had a ticket of their own has not rejoined.
+    select from public.ticket_holders h join public.tickets t on t.guest_id = h.user_id
+    where h.ticket_id = ticket_id and t.branch_id = ended.branch_id and t.closed_at is null
+      and t.issued_at >= ended.closed_at
   ) then
     raise 'guest_already_back';
   elsif ended.closed_at <= private.bring_back_since() then
@@ -30,7 +32,8 @@ begin
   fresh.close_reason := null;
   fresh.closed_at := null;
   fresh.service_day := greatest(ended.service_day, private.open_shift_day(branch, private.now()));
-  fresh.expires_at := private.ticket_expiry(branch, fresh.service_day, private.now());
+  fresh.issued_at := private.now();
+  fresh.expires_at := private.ticket_expiry(branch, fresh.service_day, fresh.issued_at);
   if not as_served then
     fresh.counter_id := null;
     fresh.called_at := null;
@@ -48,10 +51,11 @@ begin
   insert into public.ticket_holders
   select fresh.id, h.user_id, h.platform, h.device_token, h.added_at from public.ticket_holders h
   where h.ticket_id = ticket_id;
+  update public.feedback f set ticket_id = fresh.id where f.ticket_id = ticket_id;
 
   perform private.record_change(ended, 'brought_back');
   if as_served then
-    perform private.finish_ticket(fresh.id, 'served');
+    perform private.finish_ticket(fresh.id, 'served', 'recorded_late');
   elsif ended.state = 'served' then
     perform private.measure_service(ended.line_id);
   end if;

@@ -37,15 +37,14 @@ begin
   insert into public.lines (branch_id, is_main, created_at) values (created.id, true, moment);
   insert into public.staff_members values (created.id, auth.uid(), 'owner', moment);
 
-  -- A branch with no name in either language takes `name`, or the business's, filed under its script.
-  if branch ?| '{name_en,name_ar}' then
-    created.name_en := null;
-  else
-    name := coalesce(private.parse_text(branch ->> 'name', 80, 'branch_name_too_long'), name);
-    branch := branch - 'name' || '{"name_en": null}'
-      || jsonb_build_object(case when name ~ '[\u0600-\u06ff]' then 'name_ar' else 'name_en' end, name);
-  end if;
-  perform private.save_branch_settings(created, branch);
+  -- A bare `name` is filed under its script. With no name at all, the branch takes the business's.
+  name := coalesce(
+    private.parse_text(branch ->> 'name', 80, 'branch_name_too_long'),
+    case when not branch ?| '{name_en,name_ar}' then name end
+  );
+  created.name_en := case when name !~ '[\u0600-\u06ff]' then name end;
+  created.name_ar := case when name ~ '[\u0600-\u06ff]' then name end;
+  perform private.save_branch_settings(created, branch - 'name');
   return private.branch_reply(created.id);
 end $$;
 

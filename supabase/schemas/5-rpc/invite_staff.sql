@@ -8,9 +8,11 @@ begin
       branch_id,
       private.parse_email(email),
       private.parse_choice(role, '{owner,staff}', 'invalid_role')::public.staff_role,
+      auth.uid(),
       private.now() + interval '14 days'
     )
-    on conflict on constraint invitations_pkey do update set role = excluded.role, expires_at = excluded.expires_at;
+    on conflict on constraint invitations_pkey
+    do update set role = excluded.role, invited_by = excluded.invited_by, expires_at = excluded.expires_at;
   end if;
 end $$;
 

@@ -13,9 +13,10 @@ begin
     if not found then
       raise 'staff_not_found';
     end if;
-    -- Or a second, unopened invitation would let them straight back in.
+    -- Or an unopened invitation, to them or from them, would let them straight back in.
     delete from private.invitations i
-    where i.branch_id = branch_id and i.email = (select lower(u.email) from auth.users u where u.id = user_id);
+    where i.branch_id = branch_id
+      and (i.invited_by = user_id or i.email = (select lower(u.email) from auth.users u where u.id = user_id));
     -- Their open console rereads, and is refused.
     perform private.publish(branch_id);
   end if;

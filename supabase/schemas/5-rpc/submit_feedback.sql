@@ -7,7 +7,7 @@ declare
   ticket public.tickets := private.lock_ticket_as('holder', ticket_id);
 begin
   if private.is_new_request(request_id, 'submit_feedback', ticket_id) then
-    if ticket.state <> 'served' then
+    if ticket.state <> 'served' or ticket.replaced_by is not null then
       raise 'ticket_not_served';
     elsif ticket.closed_at < private.now() - interval '48 hours' then
       raise 'feedback_too_late';

@@ -12,7 +12,7 @@ begin
   if private.is_new_request(request_id, 'update_branch', branch_id) then
     branch := private.save_branch_settings(branch, changes);
     if changes ?| '{hours,timezone}' then
-      update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.joined_at)
+      update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.issued_at)
       where t.branch_id = branch_id and t.closed_at is null;
     end if;
     perform private.publish(branch_id, array(select l.id from public.lines l where l.branch_id = branch_id));

@@ -11,9 +11,13 @@ begin
     raise '%', too_long;
   end if;
   -- Direction controls could reorder the text around a name.
-  tidy := regexp_replace(typed, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]', '', 'g');
+  tidy := regexp_replace(typed, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb]', '', 'g');
   tidy := regexp_replace(tidy, '[\u0001-\u0020\u007f-\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000]+', ' ', 'g');
-  tidy := normalize(btrim(tidy), nfc);
+  tidy := btrim(tidy);
+  -- normalize() takes seconds on a long run of accents.
+  if length(tidy) <= 500 then
+    tidy := normalize(tidy, nfc);
+  end if;
   seen := private.visible_length(tidy);
   if seen > max_length then
     raise '%', too_long;

@@ -1,4 +1,5 @@
 -- The mean time from call to close over the last 20 served, once there are 5.
+-- Late bookkeeping is left out: one ticket closed the next morning would spoil the next 20 quotes.
 create function private.measure_service(line_id uuid) returns void
 language plpgsql set search_path = '' as $$
 #variable_conflict use_variable
@@ -8,6 +9,7 @@ begin
     from (
       select t.closed_at - t.called_at as took from public.tickets t
       where t.line_id = line_id and t.state = 'served' and t.close_reason is null and t.replaced_by is null
+        and t.closed_at - t.called_at <= interval '240 minutes'
       order by t.closed_at desc limit 20
     ) recent
     having count(*) >= 5

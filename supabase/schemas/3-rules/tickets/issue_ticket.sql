@@ -18,12 +18,12 @@ begin
 
   insert into public.tickets (
     id, branch_id, line_id, guest_id, number, service_day, place, display_name, party_size, note, locale,
-    source, quoted_position, quoted_minutes, secret, joined_at, expires_at
+    source, quoted_position, quoted_minutes, secret, joined_at, issued_at, expires_at
   ) values (
     draft.id, branch.id, line.id, draft.guest_id, private.take_number(branch, day), day, branch.version + 1,
     draft.display_name, draft.party_size, draft.note, draft.locale,
     draft.source, waiting + 1, private.wait_minutes(line.id, waiting + 1), private.random_secret(),
-    moment, private.ticket_expiry(branch, day, moment)
+    moment, moment, private.ticket_expiry(branch, day, moment)
   ) returning * into ticket;
 
   if ticket.guest_id is not null then

@@ -1,10 +1,10 @@
--- When a later day's shift next opens after a closure, or 24 hours after joining.
-create function private.ticket_expiry(branch public.branches, service_day date, joined_at timestamptz)
+-- When a later day's shift next opens after a closure, or 24 hours after the ticket was issued.
+create function private.ticket_expiry(branch public.branches, service_day date, issued_at timestamptz)
 returns timestamptz
 language plpgsql stable set search_path = '' as $$
 declare
   moment timestamptz := private.now();
-  latest timestamptz := joined_at + interval '24 hours';
+  latest timestamptz := issued_at + interval '24 hours';
   open_until timestamptz := '-infinity';
   shift record;
 begin
