@@ -12,7 +12,8 @@ test('a double tap on Call next calls one guest, and the button does not move', 
 
   await button(staff, 'Call next').dblclick();
   await expect(staff.getByTestId('called-ticket')).toContainText('Lina');
-  await expect(button(staff, 'Call next')).toBeEnabled();
+  await expect(button(staff, 'Call next')).toHaveAttribute('aria-busy', 'false');
+  await expect(staff.getByText(/^You called: Number 1/)).toBeVisible();
   expect(await calledNumbers(venue)).toEqual([1]);
   expect(await button(staff, 'Call next').boundingBox()).toEqual(before);
 });
@@ -36,7 +37,7 @@ test('the loser of a race is told what happened', async ({ server, newPage }) =>
   await staff.route('**/rpc/call_ticket', (route) => venue.here('call_next').then(() => route.continue()));
 
   await staff.getByRole('button', { name: /^Call Number 1/ }).click();
-  await expect(staff.getByRole('alert')).toHaveText('Someone has already called that guest.');
+  await expect(staff.getByRole('alert')).toHaveText(/^Number 1, .Lina.: Someone has already called that guest.$/);
   await expect(staff.getByTestId('called-ticket')).toContainText('Lina');
 });
 
@@ -93,6 +94,7 @@ test('settings name a bad value, ask before they are lost, and save as typed', a
   await field(owner, 'Sunday closes').fill('5pm');
   await button(owner, 'Save changes').click();
   await expect(owner.getByRole('alert')).toContainText('24-hour clock');
+  await expect(field(owner, 'Sunday closes')).toBeFocused();
   await field(owner, 'Sunday closes').fill('2:00');
   await expect(owner.getByText('Closes the next day')).toBeVisible();
   await owner.getByRole('checkbox', { name: 'Friday' }).click();
@@ -125,8 +127,9 @@ test('signing in says where the code is, refuses a wrong one, and lasts until si
   await button(owner, 'Sign in').click();
   await expect(owner.getByRole('alert')).toContainText('That code is wrong or has expired.');
 
-  // The code that was already sent still works after a reload.
+  // The code that was already sent still works after a reload, and after asking again too soon.
   await owner.reload();
+  await button(owner, 'Use another email').click();
   await signIn(owner, server, email);
   await expect(heading(owner, 'Branches')).toBeVisible();
   await owner.reload();
@@ -141,4 +144,93 @@ test('another business’s console shows nothing', async ({ server, newPage }) =
   await signIn(outsider, server, newEmail());
   await expect(outsider.getByText('Your account can’t do this.')).toBeVisible();
   await expect(outsider.getByText('Lina')).toHaveCount(0);
+});
+
+test('a tap aimed at a row that has just moved does nothing', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar');
+  const [first] = [await venue.here('call_next'), await venue.here('call_next')];
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await expect(staff.getByTestId('called-ticket')).toHaveCount(2);
+
+  const tapped = staff.evaluate(
+    () =>
+      new Promise((resolve) => {
+        new MutationObserver((_, observer) => {
+          if (document.querySelectorAll('[data-testid=called-ticket]').length > 1) return;
+          observer.disconnect();
+          resolve(document.querySelector('[aria-label=No-show]').click());
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+  await staff.evaluate(() => undefined);
+  await venue.act('close_ticket', first, { outcome: 'served' });
+  await tapped;
+
+  await button(staff, 'Arrived').click();
+  await expect(staff.getByTestId('called-ticket')).toContainText('Here');
+});
+
+test('one slow command holds up no other guest’s', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar');
+  await Promise.all([venue.here('call_next'), venue.here('call_next')]);
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await staff.route('**/rpc/close_ticket', () => undefined, { times: 1 });
+
+  await button(staff, 'Served').first().click();
+  await button(staff, 'Served').last().click({ timeout: 5000 });
+  await expect.poll(() => calledNumbers(venue)).toEqual([1]);
+  await expect(staff.getByRole('alert')).toHaveText(/Lina.*taking too long/);
+});
+
+test('once the list shows a call whose reply was lost, Call next calls the next guest', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar');
+  const staff = await openConsole(await newPage(), server, venue);
+  await staff.route('**/rpc/call_next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await button(staff, 'Call next').click();
+  await expect(staff.getByTestId('called-ticket')).toHaveCount(1);
+  await button(staff, 'Call next').click();
+  await expect.poll(() => calledNumbers(venue)).toEqual([1, 2]);
+});
+
+test('the console works by keyboard', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar', 'Noor');
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await button(staff, 'Call next').focus();
+
+  for (const called of [1, 2]) {
+    await expect(button(staff, 'Call next')).toHaveAttribute('aria-busy', 'false');
+    await staff.keyboard.press('Enter');
+    await expect(staff.getByTestId('called-ticket')).toHaveCount(called);
+  }
+  await staff.getByRole('radio', { name: 'Closed' }).press('Space');
+  await expect(staff.getByRole('radio', { name: 'Closed' })).toBeChecked();
+});
+
+test('saving settings leaves alone what someone else changed', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const owner = await openConsole(await newPage(desktop), server, venue);
+  await button(owner, 'Code and settings').click();
+  await field(owner, 'Minutes per guest').fill('12');
+  await venue.here('update_branch', { changes: { grace_minutes: 20 } });
+
+  await button(owner, 'Save changes').click();
+  await expect(button(owner, 'Saved')).toBeVisible();
+  expect((await venue.here('get_console')).branch).toMatchObject({ service_minutes: 12, grace_minutes: 20 });
+});
+
+test('the pages work without what Safari gained in 15.4', async ({ server, newPage }) => {
+  const [venue, page] = [await server.venue(), await newPage()];
+  await page.addInitScript(() => {
+    for (const method of ['at', 'findLast', 'findLastIndex']) delete Array.prototype[method];
+    delete Object.hasOwn;
+    delete window.structuredClone;
+  });
+  await joinLine(page, server, venue);
+  await openConsole(page, server, venue);
+  await expect(page.getByTestId('waiting-ticket')).toContainText('Sam');
 });

@@ -157,3 +157,74 @@ test('Home lists the active ticket, and opens it at its private link', async ({ 
   await expect(position(guest)).toHaveText('1');
   await expect(guest).toHaveURL(ticketUrl);
 });
+
+test('a token that expired while offline is renewed as soon as the network is back', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await guest.context().setOffline(true);
+  await guest.clock.setSystemTime(Date.now() + 2 * 3_600_000);
+  await expect(guest.getByText('No connection.')).toBeVisible();
+
+  // Long enough for supabase-js to give up on a refresh, and to rest for a minute.
+  await guest.evaluate(() => dispatchEvent(new Event('pageshow')));
+  await guest.waitForTimeout(32_000);
+  await guest.context().setOffline(false);
+  await venue.here('call_next');
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+});
+
+test('a join whose reply was lost is found after a reload, though the queue has closed', async ({
+  server,
+  newPage,
+}) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.route('**/rpc/join_queue', (route) => route.fetch().then(() => route.abort()));
+  await guest.goto(joinUrl(server, venue));
+  await field(guest, 'Your name').fill('Sam');
+  await button(guest, 'Take my place').click();
+  await expect(guest.getByRole('alert')).toBeVisible();
+
+  await venue.here('set_queue_state', { state: 'closed' });
+  await guest.reload();
+  await expect(position(guest)).toHaveText('1');
+});
+
+test('a missed ticket stays on Home, and a served one goes', async ({ server, newPage }) => {
+  const [missedAt, servedAt, guest] = [await server.venue(), await server.venue({ name: 'Barber' }), await newPage()];
+  for (const [venue, outcome] of [
+    [missedAt, 'no_show'],
+    [servedAt, 'served'],
+  ]) {
+    await joinLine(guest, server, venue);
+    await guest.goto('about:blank');
+    await venue.act('close_ticket', await venue.here('call_next'), { outcome });
+  }
+  await guest.goto(server.url);
+  await expect(guest.getByRole('button', { name: /Number/ })).toHaveText([/Corner Café.*You missed your turn/]);
+});
+
+test('a failed leave says so, and a call clears it', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await guest.route('**/rpc/leave_queue', (route) => route.abort());
+  await button(guest, 'Leave queue').click();
+  await button(guest, 'Yes, leave').click();
+  await expect(guest.getByRole('alert')).toContainText('You’re still in line');
+
+  await button(guest, 'Leave queue').click();
+  await venue.here('call_next');
+  await expect(heading(guest, "It's your turn")).toBeVisible();
+  await expect(guest.getByRole('alert').or(guest.getByRole('dialog'))).toHaveCount(0);
+});
+
+test('with storage full, and its language failing to load once, the page still joins', async ({ server, newPage }) => {
+  const guest = await newPage();
+  await guest.addInitScript(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await guest.route(/assets\/en-/, (route) => route.abort(), { times: 1 });
+  await joinLine(guest, server, await server.venue());
+  await expect(position(guest)).toHaveText('1');
+});

@@ -15,7 +15,7 @@ function openApp(link = null, languageTag = 'en-GB') {
 }
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
 const expectPosition = (position) =>
   waitFor(() => expect(screen.getByTestId('ticket-position')).toHaveTextContent(position));
 

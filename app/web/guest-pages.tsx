@@ -10,18 +10,21 @@ import type * as Later from './guest-later';
 import { mount } from './mount';
 
 let later: typeof Later | undefined;
+let loading: Promise<typeof Later> | undefined;
 let failedBefore = false;
 
 /** Everything that the join form can do without. It loads while the guest types. */
-async function loadLater(): Promise<typeof Later> {
-  try {
-    return (later = await import('./guest-later'));
-  } catch {
-    // Browsers remember a failed import until the page reloads. The form keeps what was typed.
-    if (failedBefore && navigator.onLine) location.reload();
-    failedBefore = true;
-    throw new Refusal('unreachable');
-  }
+function loadLater(): Promise<typeof Later> {
+  return (loading ??= import('./guest-later').then(
+    (loaded) => (later = loaded),
+    () => {
+      // Browsers remember a failed import until the page reloads. The form keeps what was typed.
+      if (failedBefore && navigator.onLine) location.reload();
+      failedBefore = true;
+      loading = undefined;
+      throw new Refusal('unreachable');
+    },
+  ));
 }
 
 function TicketPage({ secret }: { secret: string }): ReactElement {

@@ -8,4 +8,8 @@ const firstRead = joinCode === undefined ? undefined : fetchVenue(joinCode);
 // The screen shows a failure once it is drawn.
 firstRead?.catch(() => undefined);
 
-void Promise.all([import('./guest-pages'), startLocale()]).then(([pages]) => pages.show(joinCode, firstRead));
+void Promise.all([import('./guest-pages'), startLocale()]).then(
+  ([pages]) => pages.show(joinCode, firstRead),
+  // With no code or no words there is nothing to draw, and only a reload fetches them again.
+  () => setTimeout(() => location.reload(), 2000),
+);

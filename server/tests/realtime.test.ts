@@ -155,6 +155,7 @@ test('no reply or frame sent to a guest holds another guest’s data', async () 
   secrets.push((await venue.act('bring_back', third.ticket)).id);
   const { version } = await venue.act('call_ticket', own);
 
+  await watcher.rpc('list_tickets');
   await watcher.rpc('get_venue', { join_code });
   await watcher.rpc('get_console', { branch_id });
   await watcher.rpc('join_queue', { join_code, display_name: 'Again' });

@@ -186,7 +186,7 @@ create index tickets_waiting on public.tickets (line_id, place, number) where st
 create index tickets_called on public.tickets (branch_id, called_at) where state = 'called';
 create index tickets_grace on public.tickets (grace_deadline) where grace_deadline is not null;
 create index tickets_expiry on public.tickets (expires_at) where closed_at is null;
-create index tickets_missed on public.tickets (branch_id, closed_at) where close_reason = 'grace_expired';
+create index tickets_missed on public.tickets (branch_id, closed_at) where state = 'no_show';
 create index tickets_served on public.tickets (line_id, closed_at) where state = 'served';
 create index tickets_calls on public.tickets (branch_id, called_at) where called_at is not null;
 create index on public.tickets (guest_id) where guest_id is not null;
@@ -525,12 +525,12 @@ end $$;
 create function private.parse_clock_time(typed text) returns time
 language plpgsql immutable set search_path = '' as $$
 declare
-  parts text[] := regexp_match(private.plain_token(typed), '^([01]?[0-9]|2[0-3]|24(?=[:.]?00))[:.]?([0-5][0-9])$');
+  parts text[] := regexp_match(private.plain_token(typed), '^([01]?[0-9]|2[0-3]|24(?=[:.]?00|$))(?:[:.]?([0-5][0-9]))?$');
 begin
   if parts is null then
     raise 'invalid_hours';
   end if;
-  return make_time(parts[1]::integer % 24, parts[2]::integer, 0);
+  return make_time(parts[1]::integer % 24, coalesce(parts[2]::integer, 0), 0);
 end $$;
 
 -- schemas/3-rules/input/parse_coordinate.sql
@@ -1878,7 +1878,7 @@ begin
     ),
     'missed', array(
       select private.ticket_fields(t) from public.tickets t
-      where t.branch_id = branch_id and t.close_reason = 'grace_expired' and t.closed_at > missed_since
+      where t.branch_id = branch_id and t.state = 'no_show' and t.closed_at > missed_since
         and t.replaced_by is null
       order by t.closed_at desc, t.number limit 50
     )
@@ -2011,6 +2011,21 @@ begin
 end $$;
 
 grant execute on function public.list_branches to authenticated;
+
+-- schemas/5-rpc/list_tickets.sql
+
+-- The active tickets that the caller holds, newest first.
+create function public.list_tickets() returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return to_jsonb(array(
+    select private.ticket_reply(t.id) from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
+    where h.user_id = auth.uid() and t.closed_at is null
+    order by t.joined_at desc
+  ));
+end $$;
+
+grant execute on function public.list_tickets to authenticated;
 
 -- schemas/5-rpc/mark_arrived.sql
 

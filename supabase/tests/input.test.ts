@@ -69,6 +69,7 @@ describe('branch settings', () => {
   test.each([
     [{ hours: { MON: ['9:00', '٢٤:٠٠'], tue: [], wed: null } }, { hours: { mon: ['09:00', '00:00'] } }],
     [{ hours: { fri: ['16.30', '0200', ' 830', '۱۲:۰۰'] } }, { hours: { fri: ['08:30', '12:00', '16:30', '02:00'] } }],
+    [{ hours: { sat: ['9', 17], sun: ['١٣', '24'] } }, { hours: { sat: ['09:00', '17:00'], sun: ['13:00', '00:00'] } }],
     [{ timezone: ' america/new york ' }, { timezone: 'America/New_York' }],
     [
       { service_minutes: '٢٤٠', grace_minutes: 30 },
@@ -87,7 +88,7 @@ describe('branch settings', () => {
   test.each([
     [
       'invalid_hours',
-      [monday('09:00'), monday('9am', '5pm'), monday('09:00', '24:01'), monday(9, 17), monday(null, null)],
+      [monday('09:00'), monday('9am', '5pm'), monday('09:00', '24:01'), monday('9', '25'), monday(null, null)],
     ],
     [
       'invalid_hours',

@@ -84,6 +84,8 @@ test('a guest may wait at two branches, and join again once finished', async () 
   const first = await here.join();
   expect(await there.join({}, first.guest)).toMatchObject({ branch_id: there.branch.id, state: 'waiting' });
   await first.guest.rpc('leave_queue', { ticket_id: first.id });
+  expect(await first.guest.rpc('list_tickets')).toMatchObject([{ branch_id: there.branch.id }]);
+  expect(await (await newGuest()).rpc('list_tickets')).toEqual([]);
   expect(await here.join({}, first.guest)).toMatchObject({ number: 2, position: 1 });
 });
 

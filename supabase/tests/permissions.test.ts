@@ -23,6 +23,7 @@ const allowed = {
   join_remotely: signedIn,
   leave_queue: ['holder'],
   list_branches: ['outsider', ...team],
+  list_tickets: signedIn,
   mark_arrived: team,
   open_ticket: signedIn,
   register_device: ['holder'],

@@ -22,7 +22,7 @@ function ask(
 
 let startingSession: Promise<void> | undefined;
 
-/** A guest gets an anonymous session when they first need one. A session that cannot be refreshed yet is kept. */
+/** A guest gets an anonymous session when they first need one. */
 export function ensureSession(): Promise<void> {
   startingSession ??= ask('no_session', async (auth) => {
     const { data, error } = await auth.getSession();

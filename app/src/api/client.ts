@@ -1,17 +1,37 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
-import { sessionStore } from '../platform/cache';
+import { textStore } from '../platform/cache';
 import { type Config, loadConfig } from './config';
+import { withTimeLimit } from './time-limit';
 
+const storageKey = 'session';
 let client: SupabaseClient | undefined;
+
+/**
+ * Holds a token's refresh open until the server can answer it. If supabase-js saw it fail, it would not try
+ * again for a minute, which is a guest's whole grace period, and after a 429 it would drop the session.
+ */
+const patientFetch: typeof fetch = async (url, options) => {
+  if (typeof url !== 'string' || !url.includes('grant_type=refresh_token')) return fetch(url, options);
+  for (;;) {
+    const response = await withTimeLimit((signal) => fetch(url, { ...options, signal })).catch(() => undefined);
+    if (response && response.status < 500 && response.status !== 429) return response;
+    await new Promise((resolve) => setTimeout(resolve, (response ? 3000 : 500) * (1 + Math.random())));
+  }
+};
 
 export function clientFor({ supabaseUrl, supabaseKey }: Config): SupabaseClient {
   client ??= createClient(supabaseUrl, supabaseKey, {
     // A ticket's link has a secret after its `#`, which is not a sign-in.
-    auth: { storage: sessionStore, storageKey: 'session', detectSessionInUrl: false },
+    auth: { storage: textStore, storageKey, detectSessionInUrl: false },
+    global: { fetch: patientFetch },
   });
   return client;
 }
 
 export function getClient(): Promise<SupabaseClient> {
   return loadConfig().then(clientFor);
+}
+
+export function hasStoredSession(): boolean {
+  return textStore.getItem(storageKey) !== null;
 }

@@ -118,6 +118,7 @@ const party = { party_size: v.optional(typedNumber), note: v.optional(text), loc
 export const rpcs = {
   get_venue: { args: v.strictObject({ join_code: v.optional(text), branch_id: v.optional(id) }), reply: venue },
   join_queue: { args: v.strictObject({ join_code: text, display_name: text, ...party, ...request }), reply: ticket },
+  list_tickets: { args: v.strictObject({}), reply: v.array(ticket) },
   open_ticket: { args: v.strictObject({ secret: text }), reply: ticket },
   update_ticket: {
     args: v.strictObject({ ...onTicket, changes: v.partial(v.strictObject({ on_my_way: v.boolean(), locale })) }),

@@ -1,5 +1,6 @@
 import { cached } from '../platform/cache';
 import type { Ticket } from './contract';
+import { serverNow } from './server-clock';
 
 export interface HeldTicket {
   secret: string;
@@ -10,7 +11,7 @@ export interface HeldTicket {
 
 const held = cached<HeldTicket[]>('tickets');
 
-/** This device's active tickets, as last seen. */
+/** This device's tickets, as last seen. */
 export function heldTickets(): HeldTicket[] {
   return held.get() ?? [];
 }
@@ -19,8 +20,10 @@ export function forgetTicket(secret: string): void {
   held.set(heldTickets().filter((entry) => entry.secret !== secret));
 }
 
-/** Keeps a ticket while it is active. */
+/** Keeps a ticket while it is active, and a missed one for the hour in which staff can bring it back. */
 export function rememberTicket(secret: string, ticket: Ticket): void {
   const others = heldTickets().filter((entry) => entry.secret !== secret);
-  held.set(ticket.closed_at ? others : [{ secret, ticket, updatedAt: Date.now() }, ...others]);
+  const isKept =
+    !ticket.closed_at || (ticket.state === 'no_show' && serverNow() - Date.parse(ticket.closed_at) < 3_600_000);
+  held.set(isKept ? [{ secret, ticket, updatedAt: Date.now() }, ...others] : others);
 }

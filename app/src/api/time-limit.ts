@@ -1,6 +1,6 @@
 import { Refusal } from './refusal';
 
-const slowAfterMs = 8000;
+export const slowAfterMs = 8000;
 
 /** Gives up on a slow request, and turns a network's error into a refusal. */
 export function withTimeLimit<Result>(send: (signal: AbortSignal) => Promise<Result>): Promise<Result> {

@@ -1,6 +1,25 @@
 import { createMMKV } from 'react-native-mmkv';
 
 const mmkv = createMMKV({ id: 'virtual-queue' });
+/** What a full device could not store, so that a guest can still join. */
+const unstored = new Map<string, string>();
+
+/** Text by key. supabase-js keeps its session here. */
+export const textStore = {
+  getItem: (key: string): string | null => unstored.get(key) ?? mmkv.getString(key) ?? null,
+  setItem(key: string, value: string): void {
+    try {
+      mmkv.set(key, value);
+      unstored.delete(key);
+    } catch {
+      unstored.set(key, value);
+    }
+  },
+  removeItem(key: string): void {
+    mmkv.remove(key);
+    unstored.delete(key);
+  },
+};
 
 export interface Cached<Value> {
   get: () => Value | undefined;
@@ -10,14 +29,7 @@ export interface Cached<Value> {
 /** One typed value, kept on this device. */
 export function cached<Value>(key: string): Cached<Value> {
   return {
-    get: () => (JSON.parse(mmkv.getString(key) ?? 'null') as Value | null) ?? undefined,
-    set: (value) => (value === undefined ? void mmkv.remove(key) : mmkv.set(key, JSON.stringify(value))),
+    get: () => (JSON.parse(textStore.getItem(key) ?? 'null') as Value | null) ?? undefined,
+    set: (value) => (value === undefined ? textStore.removeItem(key) : textStore.setItem(key, JSON.stringify(value))),
   };
 }
-
-/** Where supabase-js keeps its session. */
-export const sessionStore = {
-  getItem: (key: string): string | null => mmkv.getString(key) ?? null,
-  setItem: (key: string, value: string): void => mmkv.set(key, value),
-  removeItem: (key: string): void => void mmkv.remove(key),
-};

@@ -1,9 +1,12 @@
-import { setStatusBarStyle } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { StatusBar } from 'react-native';
 
 export { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Fits what the system draws around a screen to that screen. */
+/** Fits what the system draws around a screen to that screen, until it goes. */
 export function useScreenFrame(_title: string, _ground: string, isDark: boolean): void {
-  useEffect(() => setStatusBarStyle(isDark ? 'light' : 'dark'), [isDark]);
+  useEffect(() => {
+    const entry = StatusBar.pushStackEntry({ barStyle: isDark ? 'light-content' : 'dark-content' });
+    return () => StatusBar.popStackEntry(entry);
+  }, [isDark]);
 }

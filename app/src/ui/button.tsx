@@ -1,7 +1,8 @@
 import type { IconNode } from 'lucide';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
+import { Row } from './stack';
 import { type Ink, Text } from './text';
 import { usePalette } from './theme';
 import { minTarget, type Palette, pressedOpacity, radius, space } from './tokens';
@@ -26,7 +27,7 @@ export interface ButtonProps {
   iconOnly?: boolean;
   large?: boolean;
   disabled?: boolean;
-  /** Ignores taps for a moment, without looking any different. */
+  /** Ignores taps for a moment. Unlike `disabled`, it looks the same and keeps the keyboard's focus. */
   held?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,34 +37,36 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, spokenLabel, onPress, kind = 'primary', icon, iconOnly, large, disabled, held, busy, style } = props;
   const palette = usePalette();
   const look = looks[kind];
+  const isWaiting = Boolean(held || busy);
   const ink = disabled ? 'muted' : look.ink;
 
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
-      aria-busy={busy}
-      disabled={disabled || held || busy}
-      onPress={() => onPress()}
+      aria-busy={isWaiting}
+      disabled={disabled}
+      onPress={() => isWaiting || onPress()}
       style={({ pressed }) => [
-        { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+        { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
         { minHeight: large ? 58 : minTarget, minWidth: minTarget, borderRadius: radius.control },
         !iconOnly && { paddingHorizontal: space.md, paddingVertical: space.xs },
         look.ground && { backgroundColor: palette[disabled ? 'sunken' : look.ground] },
         (pressed || disabled) && { opacity: pressedOpacity },
+        isWaiting && { pointerEvents: 'none' },
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette[ink]} />
-      ) : (
-        icon && <Icon icon={icon} ink={ink} size={large || iconOnly ? 22 : 18} />
-      )}
-      {!iconOnly && (
-        <Text variant={large ? 'heading' : 'label'} ink={ink} centred>
-          {label}
-        </Text>
-      )}
+      {/* The spinner covers the label, so that the button keeps its size. */}
+      <Row style={{ flexShrink: 1, opacity: busy ? 0 : 1 }}>
+        {icon && <Icon icon={icon} ink={ink} size={large || iconOnly ? 22 : 18} />}
+        {!iconOnly && (
+          <Text variant={large ? 'heading' : 'label'} ink={ink} centred>
+            {label}
+          </Text>
+        )}
+      </Row>
+      {busy && <ActivityIndicator aria-hidden color={palette[ink]} style={StyleSheet.absoluteFill} />}
     </Pressable>
   );
 }

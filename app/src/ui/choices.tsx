@@ -9,6 +9,18 @@ import { minTarget, pressedOpacity, radius, space } from './tokens';
 
 const target = { flexDirection: 'row', alignItems: 'center', minHeight: minTarget } as const;
 
+/** In a browser these controls answer to Space, which Pressable gives only to buttons. */
+function choosesBy(choose: () => void): object {
+  return {
+    onPress: choose,
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      choose();
+    },
+  };
+}
+
 interface SegmentedProps<Value> {
   label: string;
   options: { value: Value; label: string; icon: IconNode; tone?: Tone }[];
@@ -37,7 +49,7 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>): R
             role="radio"
             aria-checked={isChosen}
             disabled={disabled}
-            onPress={() => isChosen || onChange(option.value)}
+            {...choosesBy(() => isChosen || disabled || onChange(option.value))}
             style={({ pressed }) => [
               target,
               { flexGrow: 1, justifyContent: 'center', gap: space.xs + 2, paddingHorizontal: space.sm },
@@ -69,7 +81,7 @@ export function Checkbox({ label, checked, onChange, style }: CheckboxProps): Re
     <Pressable
       role="checkbox"
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      {...choosesBy(() => onChange(!checked))}
       style={({ pressed }) => [target, { gap: space.sm }, pressed && { opacity: pressedOpacity }, style]}
     >
       <Icon icon={checked ? SquareCheck : Square} ink={checked ? 'accent' : 'muted'} size={24} />

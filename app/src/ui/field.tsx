@@ -8,7 +8,7 @@ import { Text } from './text';
 import { usePalette } from './theme';
 import { radius, space } from './tokens';
 
-function FieldError({ id, children }: { id: string; children: string }): ReactElement {
+export function FieldError({ id, children }: { id?: string; children: string }): ReactElement {
   return (
     <Row id={id} role="alert">
       <Icon icon={CircleAlert} ink="danger" size={18} />

@@ -26,7 +26,13 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const justifyContent = useTwoColumns() ? 'center' : 'flex-end';
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View {...directionProps(useFormat().direction)}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: usePalette().scrim }}>
           <ScrollView

@@ -15,7 +15,15 @@ export const GoBackContext = createContext<(() => void) | undefined>(undefined);
 function LanguageSwitch(): ReactElement {
   const other = useFormat().locale === 'en' ? 'ar' : 'en';
   const label = { ar: 'العربية', en: 'English' }[other];
-  return <Button kind="quiet" icon={Languages} label={label} onPress={() => void chooseLocale(other)} />;
+  // Offline, the other language cannot load. The choice is kept for the next visit.
+  return (
+    <Button
+      kind="quiet"
+      icon={Languages}
+      label={label}
+      onPress={() => void chooseLocale(other).catch(() => undefined)}
+    />
+  );
 }
 
 export function TopBar({ title, actions }: { title?: string; actions?: ReactNode }): ReactElement {

@@ -1,5 +1,5 @@
 import { type DeepKeys, type DeepValue, useForm, useStore } from '@tanstack/react-form';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { codeOf } from '../api/refusal';
 import { newRequestId } from '../api/request-id';
 import { useRefusalSentence } from '../i18n/refusals';
@@ -12,13 +12,14 @@ export interface FieldBinding<Value = string> {
 }
 
 interface Options<Values> {
+  /** The form follows these until something is typed. */
   defaults: Values;
   /** A quick check, which answers with the code that the server would. */
   check?: (values: Values) => string | undefined;
   send: (values: Values, requestId: string) => Promise<unknown>;
   /** The field that each refusal is about. Any other is shown for the whole form. */
   fieldOf: Record<string, keyof Values>;
-  onChange?: (values: Values) => void;
+  onChange?: (values: Values, changed: keyof Values) => void;
 }
 
 export interface RequestForm<Values> {
@@ -31,13 +32,12 @@ export interface RequestForm<Values> {
 
 /** A form that ends in one request. It checks on submit, keeps what was typed, and is safe to retry. */
 export function useRequestForm<Values extends object>(options: Options<Values>): RequestForm<Values> {
-  const { check, send, fieldOf, onChange } = options;
+  const { defaults, check, send, fieldOf, onChange } = options;
   const sentence = useRefusalSentence();
-  const [defaultValues] = useState(options.defaults);
   const requestId = useRef<string>(undefined);
 
   const form = useForm({
-    defaultValues,
+    defaultValues: defaults,
     validators: {
       onSubmit: ({ value }) => check?.(value),
       onSubmitAsync: ({ value }) =>
@@ -59,7 +59,7 @@ export function useRequestForm<Values extends object>(options: Options<Values>):
     requestId.current = undefined;
     form.setFieldValue(name as DeepKeys<Values>, value as DeepValue<Values, DeepKeys<Values>>);
     clearRefusal();
-    onChange?.(form.state.values);
+    onChange?.(form.state.values, name);
   }
 
   return {

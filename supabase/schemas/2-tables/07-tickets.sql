@@ -42,7 +42,7 @@ create index tickets_waiting on public.tickets (line_id, place, number) where st
 create index tickets_called on public.tickets (branch_id, called_at) where state = 'called';
 create index tickets_grace on public.tickets (grace_deadline) where grace_deadline is not null;
 create index tickets_expiry on public.tickets (expires_at) where closed_at is null;
-create index tickets_missed on public.tickets (branch_id, closed_at) where close_reason = 'grace_expired';
+create index tickets_missed on public.tickets (branch_id, closed_at) where state = 'no_show';
 create index tickets_served on public.tickets (line_id, closed_at) where state = 'served';
 create index tickets_calls on public.tickets (branch_id, called_at) where called_at is not null;
 create index on public.tickets (guest_id) where guest_id is not null;

@@ -33,7 +33,7 @@ begin
     ),
     'missed', array(
       select private.ticket_fields(t) from public.tickets t
-      where t.branch_id = branch_id and t.close_reason = 'grace_expired' and t.closed_at > missed_since
+      where t.branch_id = branch_id and t.state = 'no_show' and t.closed_at > missed_since
         and t.replaced_by is null
       order by t.closed_at desc, t.number limit 50
     )

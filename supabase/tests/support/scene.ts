@@ -27,6 +27,7 @@ export async function newScene() {
     join_remotely: { ...here, display_name: 'Lina', party_size: 2 },
     leave_queue: { ticket_id: waiting.id },
     list_branches: {},
+    list_tickets: {},
     mark_arrived: { ticket_id: called.id },
     open_ticket: { secret: waiting.secret },
     register_device: { ticket_id: waiting.id, platform: 'ios', device_token: 'installation-1' },
@@ -38,7 +39,7 @@ export async function newScene() {
     update_ticket: { ticket_id: waiting.id, changes: { on_my_way: true } },
   };
 
-  const forHolders = ['leave_queue', 'register_device', 'submit_feedback', 'update_ticket'];
+  const forHolders = ['leave_queue', 'list_tickets', 'register_device', 'submit_feedback', 'update_ticket'];
   const rightfulCaller = (name) => (forHolders.includes(name) ? holder : venue.owner);
   return { venue, staff, holder, served, called, waiting, goodArguments, rightfulCaller };
 }

@@ -15,6 +15,7 @@ interface BranchValues {
 export const branchFieldOf = {
   branch_name_required: 'name_en',
   invalid_timezone: 'timezone',
+  invalid_hours: 'hours',
 } as const;
 
 /** What both Business setup and Branch settings ask about a branch. */

@@ -19,8 +19,11 @@ type Count = 'service_minutes' | 'grace_minutes' | 'busy_threshold';
 export function BranchSettingsForm({ branch }: { branch: Branch }): ReactElement {
   const { t } = useLingui();
   const keepBranch = useKeepBranch();
-  const [edits, setEdits] = useState<'none' | 'unsaved' | 'saved'>('none');
-  const isSaved = edits === 'saved';
+  // Only these are sent, so that a save never undoes what someone else changed.
+  const [edits, setEdits] = useState<Record<string, unknown>>({});
+  const [hasSaved, setHasSaved] = useState(false);
+  const hasEdits = Object.keys(edits).length > 0;
+  const isSaved = hasSaved && !hasEdits;
 
   const form = useRequestForm({
     defaults: {
@@ -38,10 +41,12 @@ export function BranchSettingsForm({ branch }: { branch: Branch }): ReactElement
       invalid_grace_minutes: 'grace_minutes',
       invalid_busy_threshold: 'busy_threshold',
     },
-    onChange: () => setEdits('unsaved'),
-    send: async (changes, request_id) => {
-      keepBranch(await rpc('update_branch', { branch_id: branch.id, changes, request_id }));
-      setEdits('saved');
+    onChange: (values, name) => setEdits((earlier) => ({ ...earlier, [name]: values[name] })),
+    send: async (_values, request_id) => {
+      keepBranch(await rpc('update_branch', { branch_id: branch.id, changes: edits, request_id }));
+      // What was typed during the save is still unsaved.
+      setEdits((latest) => Object.fromEntries(Object.entries(latest).filter(([name, value]) => value !== edits[name])));
+      setHasSaved(true);
     },
   });
 
@@ -69,7 +74,7 @@ export function BranchSettingsForm({ branch }: { branch: Branch }): ReactElement
         onPress={form.submit}
       />
       <Announcement>{isSaved ? t`Saved` : ''}</Announcement>
-      <UnsavedChanges exist={edits === 'unsaved'} onSave={form.submit} />
+      <UnsavedChanges exist={hasEdits} onSave={form.submit} />
     </Card>
   );
 }

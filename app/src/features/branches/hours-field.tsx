@@ -7,7 +7,7 @@ import { formatTags } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { Checkbox, Segmented } from '../../ui/choices';
-import { Input } from '../../ui/field';
+import { FieldError, Input } from '../../ui/field';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import type { FieldBinding } from '../../ui/use-request-form';
@@ -21,21 +21,28 @@ function everyDay(times: string[]): Hours {
 
 export const alwaysOpen = everyDay(['00:00', '00:00']);
 
+/** "9:30" as 930, and NaN for what the server would refuse. */
+function clockValue(typed = ''): number {
+  const [, hour, minutes = '00'] =
+    /^(\d\d?)(?:[:.٫]?([0-5]\d))?$/.exec(inDigitsOf('en', typed).replace(/\s/g, '')) ?? [];
+  const value = Number(`${hour}${minutes}`);
+  return value <= 2400 ? value : NaN;
+}
+
 /** "5:00" typed for five in the afternoon must not pass unnoticed. */
-function closesNextDay([opens = '', closes = '']: string[]): boolean {
-  const [from, to] = [opens, closes].map((time) =>
-    Number(/^\d{3,4}$/.exec(inDigitsOf('en', time).replace(/\D/g, '')) ?? NaN),
-  );
-  return Number(to) > 0 && Number(to) <= Number(from);
+function closesNextDay([opens, closes]: string[]): boolean {
+  return clockValue(closes) > 0 && clockValue(closes) <= clockValue(opens);
 }
 
 interface DayProps {
   day: string;
   times: string[];
+  /** Set when the week was refused and this day has a time that cannot be read. */
+  error: string | undefined;
   onChange: (times: string[]) => void;
 }
 
-function DayHours({ day, times, onChange }: DayProps): ReactElement {
+function DayHours({ day, times, error, onChange }: DayProps): ReactElement {
   const { t } = useLingui();
   const periodStarts = times.flatMap((_, index) => (index % 2 === 0 ? index : []));
 
@@ -43,6 +50,7 @@ function DayHours({ day, times, onChange }: DayProps): ReactElement {
     <Input
       label={label}
       isNumber
+      isWrong={Boolean(error) && Number.isNaN(clockValue(times[index]))}
       value={times[index]}
       onChangeText={(typed) => onChange(times.map((time, at) => (at === index ? typed : time)))}
       keyboardType="numbers-and-punctuation"
@@ -73,20 +81,23 @@ function DayHours({ day, times, onChange }: DayProps): ReactElement {
             )}
           </Column>
         ))}
+        {error && <FieldError>{error}</FieldError>}
       </Column>
     </Row>
   );
 }
 
-export function HoursField({ value: hours, onChangeText: onChange }: FieldBinding<Hours>): ReactElement {
+export function HoursField({ value: hours, onChangeText: onChange, error }: FieldBinding<Hours>): ReactElement {
   const { t } = useLingui();
   const { locale } = useFormat();
-  const [mode, setMode] = useState(() =>
-    weekdays.every((day) => String(hours[day]) === String(alwaysOpen[day])) ? 'always' : 'set',
-  );
+  const [chosenMode, setMode] = useState<string>();
+  const mode =
+    chosenMode ?? (weekdays.every((day) => String(hours[day]) === String(alwaysOpen[day])) ? 'always' : 'set');
   // Kept, so that a look at "Always open" does not lose a week of typing.
   const [setAside, putAside] = useState(() => everyDay(usualDay));
   const openDays = weekdays.filter((weekday) => hours[weekday]?.length);
+  const wrongDay =
+    openDays.find((weekday) => hours[weekday]?.some((time) => Number.isNaN(clockValue(time)))) ?? openDays[0];
   const firstTimes = hours[openDays[0] ?? 'sun'] ?? [];
 
   // 1 January 2023 was a Sunday.
@@ -118,6 +129,7 @@ export function HoursField({ value: hours, onChangeText: onChange }: FieldBindin
             key={weekday}
             day={dayName(weekday)}
             times={hours[weekday] ?? []}
+            error={weekday === wrongDay ? error : undefined}
             onChange={(times) => onChange({ ...hours, [weekday]: times })}
           />
         ))}

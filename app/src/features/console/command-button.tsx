@@ -1,26 +1,39 @@
 import { createActorContext } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../../ui/button';
-import { type Command, consoleMachine } from './console-machine';
+import { type Command, isSameCommand, subjectOf, ticketOf } from './commands';
+import { consoleMachine } from './console-machine';
 
 export const ConsoleActor = createActorContext(consoleMachine);
 
-interface Props extends Omit<ButtonProps, 'onPress'> {
+interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
   command: Command;
   onSent?: () => void;
 }
 
-/** A button that is disabled offline, and held while a command like its own is under way. */
+/** Disabled offline, and held while its ticket is being worked on or the rows have just moved. */
 export function CommandButton({ command, onSent, disabled, held, ...button }: Props): ReactElement {
   const actor = ConsoleActor.useActorRef();
   const isLive = ConsoleActor.useSelector((state) => state.matches('live'));
-  const isUnderWay = ConsoleActor.useSelector(({ context }) =>
-    context.underWay.some(({ name }) => name === command.name),
+  const hasJustMoved = ConsoleActor.useSelector(
+    (state) => state.matches({ live: 'moved' }) && ticketOf(command) !== undefined,
+  );
+  const underWay = ConsoleActor.useSelector(({ context }) =>
+    context.underWay.find((other) => subjectOf(other) === subjectOf(command)),
   );
 
   function send(): void {
     actor.send({ type: 'act', command });
     onSent?.();
   }
-  return <Button {...button} disabled={disabled || !isLive} held={held || isUnderWay} onPress={send} />;
+
+  return (
+    <Button
+      {...button}
+      disabled={disabled || !isLive}
+      held={held || hasJustMoved || underWay !== undefined}
+      busy={underWay && isSameCommand(underWay, command)}
+      onPress={send}
+    />
+  );
 }

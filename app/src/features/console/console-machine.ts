@@ -1,23 +1,10 @@
-import { assign, enqueueActions, fromCallback, sendTo, setup } from 'xstate';
-import type { RpcArgs } from '../../api/contract';
-import { channel, keepFresh } from '../../api/keep-fresh';
-import { codeOf, isConnectionProblem } from '../../api/refusal';
+import { assign, enqueueActions, sendTo, setup } from 'xstate';
+import { isConnectionProblem } from '../../api/refusal';
 import { newRequestId } from '../../api/request-id';
-import { rpc } from '../../api/rpc';
 import { doubleTapMs } from '../../ui/use-double-tap-guard';
-import { type Queue, readQueue } from './read-queue';
-
-type CommandName =
-  | 'call_next'
-  | 'call_ticket'
-  | 'call_again'
-  | 'mark_arrived'
-  | 'skip_ticket'
-  | 'close_ticket'
-  | 'bring_back'
-  | 'set_queue_state';
-
-export type Command = { [Name in CommandName]: { name: Name; args: RpcArgs<Name> } }[CommandName];
+import { type Command, subjectOf } from './commands';
+import { connection, type ConsoleNews } from './connection';
+import type { Queue } from './read-queue';
 
 interface Context {
   branchId: string;
@@ -25,67 +12,44 @@ interface Context {
   /** Why the last read failed. */
   problem?: string;
   underWay: Command[];
-  failure?: { command: Command; code: string };
+  failure?: Extract<ConsoleNews, { type: 'commandFailed' }>;
+  /** The ticket that this console called last. */
+  lastCalledId?: string;
 }
 
-type Event =
-  | { type: 'read'; queue: Queue }
-  | { type: 'readFailed'; code: string }
-  | { type: 'refresh' }
-  | { type: 'act'; command: Command }
-  | { type: 'commandFailed'; command: Command; code: string }
-  | { type: 'commandSettled'; command: Command }
-  | { type: 'dismiss' };
+type Event = ConsoleNews | { type: 'act'; command: Command } | { type: 'refresh' } | { type: 'dismiss' };
 
-type Request = { type: 'refresh' } | { type: 'run'; command: Command };
+/** A guest joining at the back moves nobody's row. */
+function movesRows(before: Queue | undefined, after: Queue): boolean {
+  const layout = (queue?: Queue): string =>
+    [queue?.called, queue?.missed, queue?.waiting]
+      .map((tickets = []) => tickets.map(({ id, on_my_way_at }) => `${id} ${on_my_way_at}`).join())
+      .join('|');
+  return before !== undefined && !layout(after).startsWith(layout(before));
+}
 
-/** Keeps the queue fresh, and runs commands against it. */
-const connection = fromCallback<Request, { branchId: string }>(({ input: { branchId }, sendBack, receive }) => {
-  const report: (event: Event) => void = sendBack;
-  let queue: Queue | undefined;
-
-  const { refresh, stop } = keepFresh({
-    subscriptions: [channel('staff', branchId, ({ version }) => version > (queue?.version ?? -1) && void refresh())],
-    read: () => readQueue(branchId, queue),
-    onRead: (read) => report({ type: 'read', queue: (queue = read) }),
-    onFailure: (code) => report({ type: 'readFailed', code }),
-  });
-
-  async function run(command: Command): Promise<void> {
-    // However quick the reply, the next row slides under the finger.
-    const pause = new Promise((resolve) => setTimeout(resolve, doubleTapMs));
-    try {
-      const reply = await rpc(command.name, command.args);
-      // Its buttons stay held until the list shows what it did.
-      if (!reply || !queue || reply.version > queue.version) await refresh();
-    } catch (error) {
-      report({ type: 'commandFailed', command, code: codeOf(error) });
-      void refresh();
-    }
-    await pause;
-    report({ type: 'commandSettled', command });
-  }
-
-  receive((request) => void (request.type === 'run' ? run(request.command) : refresh()));
-  return stop;
-});
-
-/** Tapping again what may already have happened is the same request, so that it cannot happen twice. */
-function withRequestId(command: Command, { failure }: Context): Command {
-  const sameness = ({ name, args }: Command): string => JSON.stringify([name, { ...args, request_id: undefined }]);
-  const isRetry = failure && isConnectionProblem(failure.code) && sameness(failure.command) === sameness(command);
-  return isRetry ? failure.command : ({ ...command, args: { ...command.args, request_id: newRequestId() } } as Command);
+/** Until the list shows that a lost Call next went through, tapping it again is the same request. */
+function withRequestId(command: Command, { failure, queue }: Context): Command {
+  const repeatsLostCall =
+    command.name === 'call_next' &&
+    failure?.command.name === 'call_next' &&
+    failure.nextInLine === queue?.waiting[0]?.id;
+  if (repeatsLostCall) return failure.command;
+  return { ...command, args: { request_id: newRequestId(), ...command.args } } as Command;
 }
 
 export const consoleMachine = setup({
   types: { context: {} as Context, events: {} as Event, input: {} as { branchId: string } },
   actors: { connection },
+  actions: {
+    showQueue: assign(({ event }) => (event.type === 'read' ? { queue: event.queue, problem: undefined } : {})),
+  },
 }).createMachine({
   context: ({ input }) => ({ branchId: input.branchId, underWay: [] }),
   invoke: { id: 'connection', src: 'connection', input: ({ context }) => context },
   initial: 'loading',
   on: {
-    read: { target: '.live', actions: assign({ queue: ({ event }) => event.queue, problem: undefined }) },
+    read: { target: '.live', actions: 'showQueue' },
     readFailed: [
       {
         guard: ({ event }) => isConnectionProblem(event.code),
@@ -96,7 +60,8 @@ export const consoleMachine = setup({
       { target: '.refused', actions: assign({ problem: ({ event }) => event.code, queue: undefined }) },
     ],
     refresh: { actions: sendTo('connection', { type: 'refresh' }) },
-    commandFailed: { actions: assign({ failure: ({ event: { command, code } }) => ({ command, code }) }) },
+    called: { actions: assign({ lastCalledId: ({ event }) => event.ticketId }) },
+    commandFailed: { actions: assign({ failure: ({ event }) => event }) },
     commandSettled: {
       actions: assign({
         underWay: ({ context, event }) => context.underWay.filter((command) => command !== event.command),
@@ -107,15 +72,34 @@ export const consoleMachine = setup({
   states: {
     loading: {},
     live: {
+      initial: 'steady',
       on: {
+        read: [
+          {
+            guard: ({ context, event }) => movesRows(context.queue, event.queue),
+            target: '.moved',
+            actions: 'showQueue',
+          },
+          { actions: 'showQueue' },
+        ],
         act: {
-          guard: ({ context, event }) => !context.underWay.some(({ name }) => name === event.command.name),
+          guard: ({ context, event }) =>
+            !context.underWay.some((command) => subjectOf(command) === subjectOf(event.command)),
           actions: enqueueActions(({ context, event, enqueue }) => {
+            const { failure, underWay } = context;
             const command = withRequestId(event.command, context);
-            enqueue.assign({ underWay: [...context.underWay, command], failure: undefined });
+            // What may not have happened to another guest stays on show.
+            const stillMatters =
+              failure && isConnectionProblem(failure.code) && subjectOf(failure.command) !== subjectOf(command);
+            enqueue.assign({ underWay: [...underWay, command], failure: stillMatters ? failure : undefined });
             enqueue.sendTo('connection', { type: 'run', command });
           }),
         },
+      },
+      states: {
+        steady: {},
+        // A finger already on its way would land on another guest's row.
+        moved: { after: { [doubleTapMs]: 'steady' } },
       },
     },
     offline: {},

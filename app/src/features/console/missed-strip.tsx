@@ -32,7 +32,7 @@ function MissedCard({ ticket }: { ticket: ListedTicket }): ReactElement {
   );
 }
 
-/** Guests whose time ran out in the last hour. Many did come, and nobody tapped Arrived. */
+/** The last hour's no-shows. Many did come, and nobody tapped Arrived. */
 export function MissedStrip({ queue: { missed } }: { queue: Queue }): ReactNode {
   const { t } = useLingui();
   if (missed.length === 0) return null;

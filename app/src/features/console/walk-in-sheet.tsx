@@ -46,7 +46,8 @@ export function WalkInSheet({ branchId, onAdded, onClose }: Props): ReactElement
     );
   }
   return (
-    <Sheet title={t`Add walk-in`} onClose={onClose}>
+    // It stays open while sending, or a failure would go unseen.
+    <Sheet title={t`Add walk-in`} onClose={() => form.busy || onClose()}>
       <Field {...form.field('display_name')} label={t`Name (optional)`} autoComplete="off" autoCapitalize="words" />
       <PartySizeField {...form.field('party_size')} />
       <RefusalNotice code={form.problem} />

@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { ScanLine, Store } from 'lucide';
 import { type ReactElement, useCallback, useState } from 'react';
 import { heldTickets } from '../../api/held-tickets';
+import { recheckTicket } from '../../api/recheck-ticket';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/message';
@@ -19,7 +20,12 @@ export function HomeScreen({ onTicket, onBusinessMode }: Props): ReactElement {
   const { t } = useLingui();
   const { digits, venueName } = useFormat();
   const [held, setHeld] = useState(heldTickets);
-  useFocusEffect(useCallback(() => setHeld(heldTickets()), []));
+  useFocusEffect(
+    useCallback(() => {
+      setHeld(heldTickets());
+      void Promise.all(heldTickets().map(recheckTicket)).then(() => setHeld(heldTickets()));
+    }, []),
+  );
 
   const footer = (
     <>
@@ -43,6 +49,7 @@ export function HomeScreen({ onTicket, onBusinessMode }: Props): ReactElement {
               {venueName(ticket.venue)}
             </Text>
             <Text variant="title">{t`Number ${number}`}</Text>
+            {ticket.state === 'no_show' && <Text ink="warning">{t`You missed your turn`}</Text>}
           </PressableCard>
         );
       })}

@@ -1,10 +1,11 @@
 // All that Join needs a session or a socket for. The guest pages load it after the form is drawn.
-import type { RpcArgs, Venue } from '../../api/contract';
+import { hasStoredSession } from '../../api/client';
+import type { RpcArgs, Ticket, Venue } from '../../api/contract';
 import { fetchVenue } from '../../api/fetch-venue';
-import { forgetTicket, type HeldTicket, rememberTicket } from '../../api/held-tickets';
+import { heldTickets, rememberTicket } from '../../api/held-tickets';
 import { channel, keepFresh } from '../../api/keep-fresh';
-import { codeOf } from '../../api/refusal';
-import { guestRpc } from '../../api/rpc';
+import { recheckTicket } from '../../api/recheck-ticket';
+import { guestRpc, rpc } from '../../api/rpc';
 
 /** Resolves with the ticket's secret. */
 export async function joinQueue(args: RpcArgs<'join_queue'>): Promise<string> {
@@ -14,14 +15,18 @@ export async function joinQueue(args: RpcArgs<'join_queue'>): Promise<string> {
   return secret;
 }
 
-/** When the server cannot say, the ticket is taken to stand. */
-export async function isStillActive({ secret }: HeldTicket): Promise<boolean> {
-  const isActive = await guestRpc('open_ticket', { secret }).then(
-    (ticket) => ticket.closed_at === null,
-    (error: unknown) => codeOf(error) !== 'ticket_not_found',
+/** The secret of this device's active ticket at a branch. A join whose reply was lost is known only to the server. */
+export async function findActiveTicket(branchId: string): Promise<string | undefined> {
+  const isHere = ({ branch_id }: Ticket): boolean => branch_id === branchId;
+  const remembered = await Promise.all(
+    heldTickets()
+      .filter(({ ticket }) => isHere(ticket))
+      .map(recheckTicket),
   );
-  if (!isActive) forgetTicket(secret);
-  return isActive;
+  const active =
+    remembered.find((ticket) => ticket?.closed_at === null) ??
+    (hasStoredSession() ? (await rpc('list_tickets', {})).find(isHere) : undefined);
+  return active?.secret ?? undefined;
 }
 
 interface VenueListener {

@@ -34,19 +34,21 @@ function WhyNotNow({ venue }: { venue: Venue }): ReactNode {
   );
 }
 
-/** Scanning again opens the ticket that this device already holds here. True until that is settled. */
+/** Scanning again opens the ticket that this device already holds here. True while that looks likely. */
 function useHeldTicket(branchId: string, { loadApi, onTicket }: Props): boolean {
-  const [held, setHeld] = useState(() => heldTickets().find(({ ticket }) => ticket.branch_id === branchId));
+  const [isLikely, setLikely] = useState(() => heldTickets().some(({ ticket }) => ticket.branch_id === branchId));
   const open = useRef(onTicket);
 
   useEffect(() => {
-    if (!held) return;
+    let isShown = true;
     void loadApi()
-      .then((api) => api.isStillActive(held))
-      .catch(() => true)
-      .then((isActive) => (isActive ? open.current(held.secret) : setHeld(undefined)));
-  }, [held, loadApi]);
-  return held !== undefined;
+      .then((api) => api.findActiveTicket(branchId))
+      // Joining would find the ticket too.
+      .catch(() => undefined)
+      .then((secret) => (secret && isShown ? open.current(secret) : setLikely(false)));
+    return () => void (isShown = false);
+  }, [branchId, loadApi]);
+  return isLikely;
 }
 
 function JoinAtVenue({ venue, problem, ...props }: Props & { venue: Venue; problem?: string }): ReactElement {

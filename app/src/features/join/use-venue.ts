@@ -37,12 +37,15 @@ export function useVenue(
   const branchId = known.venue?.id;
   useEffect(() => {
     if (!branchId) return;
-    // If the code cannot load, submitting the form says so.
     const watching = loadApi().then(
       (api) => api.watchVenue(joinCode, branchId, listener),
-      () => undefined,
+      // Until the code for live updates loads, the status is asked for now and then.
+      () => {
+        const timer = setInterval(() => setReading(fetchVenue(joinCode)), 5000);
+        return () => clearInterval(timer);
+      },
     );
-    return () => void watching.then((stop) => stop?.());
+    return () => void watching.then((stop) => stop());
   }, [joinCode, branchId, loadApi, listener]);
 
   function retry(): void {

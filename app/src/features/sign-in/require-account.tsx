@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AccountContext } from '../../api/account-context';
 import { type Account, watchAccount } from '../../api/auth';
-import { codeOf } from '../../api/refusal';
+import { slowAfterMs } from '../../api/time-limit';
 import { useConfig } from '../../api/use-config';
 import { Failed, Loading } from '../../ui/message';
 import { Screen } from '../../ui/screen';
@@ -13,8 +13,17 @@ export function RequireAccount({ children }: { children: ReactNode }): ReactElem
   const [account, setAccount] = useState<Account | null>();
   useEffect(() => config && watchAccount(config, setAccount), [config]);
 
+  // A session that needs refreshing is not known until the server answers.
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), slowAfterMs);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (!config || account === undefined) {
-    return <Screen>{error ? <Failed code={codeOf(error)} onRetry={() => void refetch()} /> : <Loading />}</Screen>;
+    return (
+      <Screen>{error || isSlow ? <Failed code="unreachable" onRetry={() => void refetch()} /> : <Loading />}</Screen>
+    );
   }
   if (!account) return <SignInScreen codesArePrinted={config.signInCodes === 'terminal'} />;
   return (

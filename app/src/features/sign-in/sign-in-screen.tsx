@@ -5,6 +5,7 @@ import { sendCode, signInWithCode } from '../../api/auth';
 import { codeOf } from '../../api/refusal';
 import { inDigitsOf } from '../../i18n/digits';
 import { isolate } from '../../i18n/use-format';
+import { cached } from '../../platform/cache';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Notice, RefusalNotice } from '../../ui/notice';
@@ -12,6 +13,10 @@ import { Screen } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useRequestForm } from '../../ui/use-request-form';
+
+const codeLifetimeMs = 15 * 60_000;
+/** A phone may reload the page while its owner is away reading the mail. */
+const awaitedCode = cached<{ email: string; askedAt: number }>('awaited-code');
 
 /** Supabase takes addresses and codes only in their plain form. */
 function plain(typed: string): string {
@@ -80,7 +85,7 @@ function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeSt
     defaults: { code: '' },
     check: ({ code }) => (code.trim() ? undefined : 'code_required'),
     fieldOf: { code_required: 'code', otp_expired: 'code', validation_failed: 'code' },
-    send: ({ code }) => signInWithCode(email, plain(code).replace(/[\s-]/g, '')),
+    send: ({ code }) => signInWithCode(email, plain(code).replace(/[\s-]/g, '')).then(() => awaitedCode.set(undefined)),
   });
 
   function sendAgain(): void {
@@ -119,7 +124,17 @@ function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeSt
 
 export function SignInScreen({ codesArePrinted }: { codesArePrinted: boolean }): ReactElement {
   const { t } = useLingui();
-  const [step, setStep] = useState<{ email: string; isSent?: true; refusal?: string }>({ email: '' });
+  const [step, setStep] = useState<{ email: string; isSent?: true; refusal?: string }>(() => {
+    const awaited = awaitedCode.get();
+    return awaited && Date.now() - awaited.askedAt < codeLifetimeMs
+      ? { email: awaited.email, isSent: true }
+      : { email: '' };
+  });
+
+  function awaitCode(email: string, refusal?: string): void {
+    awaitedCode.set({ email, askedAt: Date.now() });
+    setStep({ email, isSent: true, refusal });
+  }
 
   return (
     <Screen tabTitle={t`Sign in`}>
@@ -133,7 +148,7 @@ export function SignInScreen({ codesArePrinted }: { codesArePrinted: boolean }):
             onChangeEmail={() => setStep({ email: step.email })}
           />
         ) : (
-          <EmailStep initial={step.email} onSent={(email, refusal) => setStep({ email, isSent: true, refusal })} />
+          <EmailStep initial={step.email} onSent={awaitCode} />
         )}
       </Column>
     </Screen>

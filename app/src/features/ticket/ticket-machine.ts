@@ -92,6 +92,8 @@ export const ticketMachine = machine.createMachine({
       states: {
         settling: {
           id: 'settling',
+          // A failure belongs to the stage that it happened in.
+          entry: assign({ request: ({ context: { request } }) => (request?.refusal ? undefined : request) }),
           always: (['opening', 'waiting', 'called', 'ended'] as const).map((name) => ({
             guard: { type: 'isAt', params: name } as const,
             target: name,

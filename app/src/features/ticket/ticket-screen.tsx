@@ -5,7 +5,6 @@ import type { Ticket } from '../../api/contract';
 import { useFormat } from '../../i18n/use-format';
 import { Announcement } from '../../ui/announcement';
 import { Failed, Loading } from '../../ui/message';
-import { RefusalNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { PaletteContext, usePalette } from '../../ui/theme';
 import { palettes } from '../../ui/tokens';
@@ -46,15 +45,15 @@ export function TicketScreen({ secret }: { secret: string }): ReactElement {
 
   const isCalled = state.matches({ lifecycle: 'called' });
   const footer = !ticket.arrived_at && (
-    <>
-      <RefusalNotice code={problem ? undefined : request?.refusal} />
-      <TicketActions
-        ticket={ticket}
-        offline={problem !== undefined}
-        sending={state.matches({ request: 'sending' }) ? request?.action : undefined}
-        onAction={(action) => send({ type: 'act', action })}
-      />
-    </>
+    <TicketActions
+      // A call closes the question of leaving, which would hide it.
+      key={ticket.state}
+      failed={request?.refusal ? request.action : undefined}
+      ticket={ticket}
+      offline={problem !== undefined}
+      sending={state.matches({ request: 'sending' }) ? request?.action : undefined}
+      onAction={(action) => send({ type: 'act', action })}
+    />
   );
 
   return (

@@ -54,7 +54,7 @@ export function WaitingTicket({ ticket }: { ticket: Ticket }): ReactElement {
       style={{ backgroundColor: paper, borderRadius: radius.card, overflow: 'hidden', paddingBottom: space.lg }}
     >
       <Column style={[part, { backgroundColor: accent, paddingVertical: space.md }]}>
-        <Text variant="heading" ink="onAccent" centred headingLevel={1}>
+        <Text variant="heading" ink="onAccent" centred headingLevel={1} numberOfLines={2}>
           {venueName(ticket.venue)}
         </Text>
       </Column>

@@ -1,0 +1,28 @@
+import type { RpcArgs } from '../../api/contract';
+
+type CommandName =
+  | 'call_next'
+  | 'call_ticket'
+  | 'call_again'
+  | 'mark_arrived'
+  | 'skip_ticket'
+  | 'close_ticket'
+  | 'bring_back'
+  | 'set_queue_state';
+
+/** One tap's worth of work. */
+export type Command = { [Name in CommandName]: { name: Name; args: RpcArgs<Name> } }[CommandName];
+
+export function ticketOf({ args }: Command): string | undefined {
+  return 'ticket_id' in args ? args.ticket_id : undefined;
+}
+
+/** One command at a time may work on a ticket, or on the line as a whole. */
+export function subjectOf(command: Command): string {
+  return ticketOf(command) ?? command.name;
+}
+
+export function isSameCommand(one: Command, other: Command): boolean {
+  const describe = ({ name, args }: Command): string => JSON.stringify([name, { ...args, request_id: undefined }]);
+  return describe(one) === describe(other);
+}

@@ -1,0 +1,49 @@
+import { fromCallback } from 'xstate';
+import { channel, keepFresh } from '../../api/keep-fresh';
+import { codeOf } from '../../api/refusal';
+import { rpc } from '../../api/rpc';
+import { doubleTapMs } from '../../ui/use-double-tap-guard';
+import type { Command } from './commands';
+import { type Queue, readQueue } from './read-queue';
+
+export type ConsoleNews =
+  | { type: 'read'; queue: Queue }
+  | { type: 'readFailed'; code: string }
+  | { type: 'called'; ticketId: string }
+  | { type: 'commandFailed'; command: Command; code: string; nextInLine: string | undefined }
+  | { type: 'commandSettled'; command: Command };
+
+type Request = { type: 'refresh' } | { type: 'run'; command: Command };
+
+/** Keeps the queue fresh, and runs commands against it. */
+export const connection = fromCallback<Request, { branchId: string }>(({ input: { branchId }, sendBack, receive }) => {
+  const report: (news: ConsoleNews) => void = sendBack;
+  let queue: Queue | undefined;
+
+  const { refresh, stop } = keepFresh({
+    subscriptions: [channel('staff', branchId, ({ version }) => version > (queue?.version ?? -1) && void refresh())],
+    read: () => readQueue(branchId, queue),
+    onRead: (read) => report({ type: 'read', queue: (queue = read) }),
+    onFailure: (code) => report({ type: 'readFailed', code }),
+  });
+
+  async function run(command: Command): Promise<void> {
+    const nextInLine = queue?.waiting[0]?.id;
+    // A reply can come back between the two halves of a double tap.
+    const pause = new Promise((resolve) => setTimeout(resolve, doubleTapMs));
+    try {
+      const reply = await rpc(command.name, command.args);
+      if (reply && 'state' in reply && reply.state === 'called') report({ type: 'called', ticketId: reply.id });
+      // Its buttons stay held until the list shows what it did.
+      if (!reply || !queue || reply.version > queue.version) await refresh();
+    } catch (error) {
+      report({ type: 'commandFailed', command, code: codeOf(error), nextInLine });
+      void refresh();
+    }
+    await pause;
+    report({ type: 'commandSettled', command });
+  }
+
+  receive((request) => void (request.type === 'run' ? run(request.command) : refresh()));
+  return stop;
+});
