@@ -127,7 +127,10 @@ export async function startServer({ data = undefined, port = 0, args = [], ...op
     },
 
     async stop(signal = 'SIGTERM') {
-      await Promise.all([owner.end(), ...clients.map((client) => client.realtime.disconnect())]);
+      await Promise.all([
+        owner.end(),
+        ...clients.map(({ realtime }) => realtime.isConnected() && realtime.disconnect()),
+      ]);
       child.kill(signal);
       return ended;
     },

@@ -65,7 +65,7 @@ function DayHours({ day, times, error, onChange }: DayProps): ReactElement {
         label={day}
         checked={times.length > 0}
         onChange={(isOpen) => onChange(isOpen ? usualDay : [])}
-        style={{ width: '42%' }}
+        style={{ width: '42%', minWidth: 118 }}
       />
       <Column fill gap="xs" style={{ alignSelf: 'center' }}>
         {times.length === 0 && <Text ink="muted" centred>{t`Closed`}</Text>}

@@ -3,12 +3,12 @@ import { MonitorSmartphone } from 'lucide';
 import type { ReactElement } from 'react';
 import type { Branch } from '../../api/contract';
 import { joinPath } from '../../api/links';
-import { useFormat } from '../../i18n/use-format';
 import { StatusBadge } from '../../ui/badge';
 import { Notice } from '../../ui/notice';
 import { QrCode } from '../../ui/qr-code';
 import { Card } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { VenueTitle } from '../../ui/venue-title';
 
 const thisComputer = /^https?:\/\/(localhost|[^/]*\.localhost|127(\.\d+){3}|\[::1\])(:|$)/;
 
@@ -24,9 +24,7 @@ export function JoinCodeCard({ branch, publicUrl }: { branch: Branch; publicUrl:
         </Notice>
       )}
       <Card centred>
-        <Text variant="title" centred headingLevel={2}>
-          {useFormat().venueName(branch)}
-        </Text>
+        <VenueTitle venue={branch} centred headingLevel={2} />
         <StatusBadge status={branch.status} />
         <QrCode text={link} label={t`QR code for joining the line`} />
         <Text variant="heading" centred>{t`Scan to take your place`}</Text>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Check, Timer, UserCheck } from 'lucide';
+import { Timer, UserCheck } from 'lucide';
 import type { ReactElement } from 'react';
 import type { ListedTicket } from '../../api/contract';
 import { Badge } from '../../ui/badge';
@@ -42,7 +42,7 @@ function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
       <Row wrap>
         <CommandButton
           kind="secondary"
-          icon={Check}
+
           label={t`Served`}
           command={{ name: 'close_ticket', args: { ...args, outcome: 'served' } }}
           style={grow}

@@ -51,7 +51,7 @@ export function LastCalled({ queue }: { queue: Queue }): ReactNode {
 
   return (
     <Text role="status" variant="label" ink="accent" centred numberOfLines={1}>
-      {guest ? t`You called: ${guest}` : '\u00a0'}
+      {guest && t`You called: ${guest}`}
     </Text>
   );
 }

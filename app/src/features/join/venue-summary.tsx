@@ -7,6 +7,7 @@ import { StatusBadge } from '../../ui/badge';
 import { Card, Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
+import { VenueTitle } from '../../ui/venue-title';
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -27,15 +28,13 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 
 export function VenueSummary({ venue }: { venue: Venue }): ReactElement {
   const { t } = useLingui();
-  const { venueName, digits, duration } = useFormat();
+  const { digits, duration } = useFormat();
   const { hairline } = usePalette();
 
   return (
     <Card>
       <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="title" headingLevel={1}>
-          {venueName(venue)}
-        </Text>
+        <VenueTitle venue={venue} headingLevel={1} />
         <StatusBadge status={venue.status} />
       </Row>
       {venue.status !== 'closed' && (

@@ -13,7 +13,7 @@ function GraceRing({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
   const { text, fractionLeft } = useGraceCountdown(ticket);
   return (
-    <ProgressRing size={190} progress={fractionLeft}>
+    <ProgressRing size={170} progress={fractionLeft}>
       <Text variant="figure" centred role="timer">
         {text}
       </Text>

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type { VenueHeading } from '../api/contract';
+import { useFormat } from '../i18n/use-format';
+import { Text } from './text';
+
+interface Props {
+  venue: VenueHeading;
+  headingLevel: 1 | 2;
+  centred?: boolean;
+}
+
+/** A long name is set smaller, so that it does not push the screen's main action out of sight. */
+export function VenueTitle({ venue, ...text }: Props): ReactElement {
+  const name = useFormat().venueName(venue);
+  return (
+    <Text {...text} variant={name.length > 24 ? 'heading' : 'title'}>
+      {name}
+    </Text>
+  );
+}
