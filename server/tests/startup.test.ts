@@ -189,8 +189,9 @@ test('an ordinary user can run it', async () => {
   for (const path of stdout.split('\n').slice(1)) {
     await cp(path, join(folder, path.slice(path.indexOf('node_modules'))), { recursive: true });
   }
-  const node = account ? join(folder, 'node') : process.execPath;
-  if (account) await cp(process.execPath, node);
+  const { failed } = await execa(process.execPath, ['--version'], { ...account, cwd: folder, reject: false });
+  const node = failed ? join(folder, 'node') : process.execPath;
+  if (failed) await cp(process.execPath, node);
 
   const server = await startServer({
     ...account,

@@ -10,8 +10,6 @@ function settingsFor(socketFolder: string): string[] {
     'listen_addresses=',
     'port=5432',
     `unix_socket_directories=${socketFolder}`,
-    // Short queries never repay compiling.
-    'jit=off',
     // Refusals are errors to PostgreSQL. Logging them would fill the disk, and could quote what guests typed.
     'log_min_messages=log',
     'log_min_error_statement=panic',
