@@ -147,7 +147,7 @@ export async function everything() {
   const digests = tables.map(
     ({ name }) => `select '${name}' as name, md5(string_agg(t::text, '' order by t::text)) from ${name} t`,
   );
-  return sql(digests.join(' union all '));
+  return sql(`${digests.join(' union all ')} order by name`);
 }
 
 export const refusalOf = (promise) =>
