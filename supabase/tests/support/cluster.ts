@@ -6,7 +6,7 @@ import { migrate, readMigrations } from '../../../server/src/database/migrate.ts
 import { startCluster } from '../../../server/src/postgres/cluster.ts';
 
 /** The most that a Supabase project has ever granted by default. */
-export const generousGrants = {
+const generousGrants = {
   name: 'generous grants',
   sql: ['tables', 'functions', 'sequences']
     .map(
