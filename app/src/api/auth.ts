@@ -9,22 +9,24 @@ export interface Account {
   email: string;
 }
 
+/** `codes` name a network that is down, and a failure that came with no code of its own. */
 function ask(
-  failure: string,
+  codes: { offline: string; uncoded: string },
   send: (auth: SupabaseClient['auth']) => Promise<{ error: AuthError | null }>,
 ): Promise<void> {
   return withTimeLimit(async () => {
     const { error } = await send((await getClient()).auth);
-    if (error)
-      throw new Refusal(error.status === 0 && failure !== 'no_session' ? 'unreachable' : (error.code ?? failure));
+    if (error) throw new Refusal(error.status === 0 ? codes.offline : (error.code ?? codes.uncoded));
   });
 }
+
+const unreachable = { offline: 'unreachable', uncoded: 'unreachable' };
 
 let startingSession: Promise<void> | undefined;
 
 /** A guest gets an anonymous session when they first need one. */
 export function ensureSession(): Promise<void> {
-  startingSession ??= ask('no_session', async (auth) => {
+  startingSession ??= ask({ offline: 'no_session', uncoded: 'no_session' }, async (auth) => {
     const { data, error } = await auth.getSession();
     return data.session || isAuthRetryableFetchError(error) ? { error } : auth.signInAnonymously();
   }).finally(() => (startingSession = undefined));
@@ -41,16 +43,16 @@ export async function renewSession(): Promise<boolean> {
 }
 
 export function sendCode(email: string): Promise<void> {
-  return ask('code_not_sent', (auth) => auth.signInWithOtp({ email }));
+  return ask({ offline: 'unreachable', uncoded: 'code_not_sent' }, (auth) => auth.signInWithOtp({ email }));
 }
 
 export function signInWithCode(email: string, token: string): Promise<void> {
-  return ask('unreachable', (auth) => auth.verifyOtp({ email, token, type: 'email' }));
+  return ask(unreachable, (auth) => auth.verifyOtp({ email, token, type: 'email' }));
 }
 
 /** This device only. */
 export function signOut(): Promise<void> {
-  return ask('unreachable', (auth) => auth.signOut({ scope: 'local' }));
+  return ask(unreachable, (auth) => auth.signOut({ scope: 'local' }));
 }
 
 /** Reports the email account at once and on each change; null for a guest. Returns the stop. */

@@ -14,7 +14,7 @@ export function codeOf(error: unknown): string {
 
 /** The server may not have heard, or its answer was lost. The same request can be sent again. */
 export function isConnectionProblem(code: string): boolean {
-  return ['unreachable', 'unavailable', 'timeout', 'no_session'].includes(code);
+  return ['unreachable', 'timeout', 'no_session'].includes(code);
 }
 
 export interface RpcError {

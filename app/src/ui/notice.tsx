@@ -35,11 +35,11 @@ export function Notice({ tone = 'muted', icon = Info, children, command, action 
   );
 }
 
-export function RefusalNotice({ code, action }: { code: string | undefined; action?: ReactNode }): ReactNode {
+export function RefusalNotice({ code }: { code: string | undefined }): ReactNode {
   const sentence = useRefusalSentence();
   return (
     code !== undefined && (
-      <Notice tone="danger" icon={isConnectionProblem(code) ? WifiOff : CircleAlert} action={action}>
+      <Notice tone="danger" icon={isConnectionProblem(code) ? WifiOff : CircleAlert}>
         {sentence(code)}
       </Notice>
     )

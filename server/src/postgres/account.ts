@@ -8,6 +8,11 @@ export interface Account {
   gid: number;
 }
 
+/** The user that PostgreSQL runs as, and that must own its files. */
+export function uidOf(account: Account | undefined): number | undefined {
+  return account?.uid ?? process.getuid?.();
+}
+
 async function lookUp(name: string): Promise<Account | undefined> {
   const [uid, gid] = await Promise.all(['-u', '-g'].map((flag) => execa('id', [flag, name], { reject: false })));
   return uid?.exitCode === 0 ? { uid: Number(uid.stdout), gid: Number(gid?.stdout) } : undefined;

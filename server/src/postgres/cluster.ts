@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { say } from '../log.ts';
 import { messageOf, StartupError } from '../startup-error.ts';
-import { type Account, postgresAccount } from './account.ts';
+import { type Account, postgresAccount, uidOf } from './account.ts';
 import { claimDataFolder, shortPathFor } from './data-folder.ts';
 import { findOrInstallBinaries } from './install.ts';
 import { stopLeftover } from './postmaster-file.ts';
@@ -31,7 +31,7 @@ async function makePrivateFolder(folder: string, account: Account | undefined): 
   if (created && account) await chown(folder, account.uid, account.gid);
 
   const { uid, mode } = await lstat(folder);
-  if (uid !== (account?.uid ?? process.getuid?.()) || (mode & 0o077) !== 0) {
+  if (uid !== uidOf(account) || (mode & 0o077) !== 0) {
     throw new StartupError(`${folder} is open to another user. Remove it and start again.`);
   }
 }
@@ -73,7 +73,7 @@ async function startClaimed(dataFolder: string, onlyBinFolder: string | undefine
   const installation = { binFolder: binaries.folder, account, logFile: join(dataFolder, 'postgres.log') };
   if (!exists) await createCluster(installation, folder);
 
-  const owner = account?.uid ?? process.getuid?.();
+  const owner = uidOf(account);
   if ((await stat(folder)).uid !== owner) {
     throw new StartupError(`${folder} belongs to another user. As root, run: chown -R ${owner} "${folder}"`);
   }

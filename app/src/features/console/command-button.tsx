@@ -1,7 +1,7 @@
 import { createActorContext } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../../ui/button';
-import { type Command, isSameCommand, subjectOf, ticketOf } from './commands';
+import { type Command, commandOn, isSameCommand, subjectOf, ticketOf } from './commands';
 import { consoleMachine } from './console-machine';
 
 export const ConsoleActor = createActorContext(consoleMachine);
@@ -18,9 +18,7 @@ export function CommandButton({ command, onSent, disabled, held, ...button }: Pr
   const hasJustMoved = ConsoleActor.useSelector(
     (state) => state.matches({ live: 'moved' }) && ticketOf(command) !== undefined,
   );
-  const underWay = ConsoleActor.useSelector(({ context }) =>
-    context.underWay.find((other) => subjectOf(other) === subjectOf(command)),
-  );
+  const underWay = ConsoleActor.useSelector(({ context }) => commandOn(subjectOf(command), context.underWay));
 
   function send(): void {
     actor.send({ type: 'act', command });

@@ -22,6 +22,10 @@ export function subjectOf(command: Command): string {
   return ticketOf(command) ?? command.name;
 }
 
+export function commandOn(subject: string, underWay: Command[]): Command | undefined {
+  return underWay.find((command) => subjectOf(command) === subject);
+}
+
 export function isSameCommand(one: Command, other: Command): boolean {
   const describe = ({ name, args }: Command): string => JSON.stringify([name, { ...args, request_id: undefined }]);
   return describe(one) === describe(other);

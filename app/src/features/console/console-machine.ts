@@ -2,7 +2,7 @@ import { assign, enqueueActions, sendTo, setup } from 'xstate';
 import { isConnectionProblem } from '../../api/refusal';
 import { newRequestId } from '../../api/request-id';
 import { doubleTapMs } from '../../ui/use-double-tap-guard';
-import { type Command, subjectOf } from './commands';
+import { type Command, commandOn, subjectOf } from './commands';
 import { connection, type ConsoleNews } from './connection';
 import type { Queue } from './read-queue';
 
@@ -83,8 +83,7 @@ export const consoleMachine = setup({
           { actions: 'showQueue' },
         ],
         act: {
-          guard: ({ context, event }) =>
-            !context.underWay.some((command) => subjectOf(command) === subjectOf(event.command)),
+          guard: ({ context, event }) => !commandOn(subjectOf(event.command), context.underWay),
           actions: enqueueActions(({ context, event, enqueue }) => {
             const { failure, underWay } = context;
             const command = withRequestId(event.command, context);

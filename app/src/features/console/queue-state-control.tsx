@@ -6,12 +6,13 @@ import { Segmented } from '../../ui/choices';
 import { Notice } from '../../ui/notice';
 import { Column } from '../../ui/stack';
 import { ConsoleActor } from './command-button';
+import { commandOn } from './commands';
 
 export function QueueStateControl({ branch }: { branch: Branch }): ReactElement {
   const { t } = useLingui();
   const actor = ConsoleActor.useActorRef();
   const isReady = ConsoleActor.useSelector(
-    (state) => state.matches('live') && !state.context.underWay.some(({ name }) => name === 'set_queue_state'),
+    (state) => state.matches('live') && !commandOn('set_queue_state', state.context.underWay),
   );
 
   return (
