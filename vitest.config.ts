@@ -13,6 +13,7 @@ export default defineConfig({
           ...limits,
         },
       },
+      { test: { name: 'phone', include: ['app/tests/build/*.test.ts'], ...limits, testTimeout: 600_000 } },
       { test: { name: 'server', include: ['server/tests/*.test.ts'], ...limits } },
     ],
   },

@@ -68,7 +68,7 @@ const pages = await createServer({
       name: 'guest-pages',
       configureServer: ({ middlewares }) =>
         void middlewares.use((request, _response, next) => {
-          if (/^\/(j\/|t\/?$)/.test(request.url ?? '')) request.url = '/guest.html';
+          if (/^\/([jv]\/|t\/?$)/.test(request.url ?? '')) request.url = '/guest.html';
           next();
         }),
     },

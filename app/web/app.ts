@@ -4,6 +4,8 @@ import 'core-js/es/array/find-last';
 import 'core-js/es/array/find-last-index';
 import 'core-js/es/object/has-own';
 import { App } from '../src/shell/app';
+import { keepOffline } from './keep-offline';
 import { mount } from './mount';
 
 mount(App, {});
+keepOffline();

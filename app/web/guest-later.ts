@@ -1,2 +1,3 @@
 export * from '../src/features/join/join-api';
+export { CallWatch } from '../src/features/ticket/call-watch';
 export { TicketScreen } from '../src/features/ticket/ticket-screen';

@@ -1,71 +1,92 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import type { Venue } from '../src/api/contract';
-import { ticketPath } from '../src/api/links';
+import { type GuestLink, remoteJoinPath, ticketPath, venuePath } from '../src/api/links';
 import { Refusal } from '../src/api/refusal';
 import { JoinScreen } from '../src/features/join/join-screen';
+import { VenueScreen } from '../src/features/venue/venue-screen';
 import { Root } from '../src/shell/root';
 import { Failed, Loading } from '../src/ui/message';
 import { Screen } from '../src/ui/screen';
+import { GoHomeContext } from '../src/ui/top-bar';
 import type * as Later from './guest-later';
+import { keepOffline } from './keep-offline';
 import { mount } from './mount';
 
-let later: typeof Later | undefined;
 let loading: Promise<typeof Later> | undefined;
 let failedBefore = false;
 
 /** Everything that the join form can do without. It loads while the guest types. */
 function loadLater(): Promise<typeof Later> {
-  return (loading ??= import('./guest-later').then(
-    (loaded) => (later = loaded),
-    () => {
-      // Browsers remember a failed import until the page reloads. The form keeps what was typed.
-      if (failedBefore && navigator.onLine) location.reload();
-      failedBefore = true;
-      loading = undefined;
-      throw new Refusal('unreachable');
-    },
-  ));
+  return (loading ??= import('./guest-later').catch(() => {
+    // Browsers remember a failed import until the page reloads. The form keeps what was typed.
+    if (failedBefore && navigator.onLine) location.reload();
+    failedBefore = true;
+    loading = undefined;
+    throw new Refusal('unreachable');
+  }));
 }
 
-function TicketPage({ secret }: { secret: string }): ReactElement {
-  const [loaded, setLoaded] = useState<typeof Later | 'failed' | undefined>(later);
-  useEffect(() => void loadLater().then(setLoaded, () => setLoaded('failed')), []);
+const goTo = (path: string): void => location.assign(path);
+const goHome = (): void => goTo('/');
+const goToVenue = (branchId: string): void => goTo(venuePath(branchId));
 
-  if (typeof loaded === 'object') return <loaded.TicketScreen secret={secret} />;
+function TicketPage({ secret, loaded }: { secret: string; loaded: typeof Later | 'failed' | undefined }): ReactElement {
+  // Not sooner, so that it takes nothing from the join form.
+  useEffect(keepOffline, []);
+
+  if (typeof loaded === 'object')
+    return <loaded.TicketScreen key={secret} secret={secret} onVenue={goToVenue} onDone={goHome} />;
   return <Screen>{loaded ? <Failed code="unreachable" onRetry={() => location.reload()} /> : <Loading />}</Screen>;
 }
 
 interface Props {
-  joinCode: string | undefined;
+  firstLink: GuestLink;
   firstRead: Promise<Venue> | undefined;
 }
 
-/** Two pages need no navigator. */
-function GuestPages({ joinCode, firstRead }: Props): ReactElement {
-  const [secret, setSecret] = useState(joinCode === undefined ? location.hash.slice(1) : undefined);
+/** These pages need no navigator. A ticket takes over in place, and all else is an ordinary link. */
+function GuestPages({ firstLink, firstRead }: Props): ReactElement {
+  const [link, setLink] = useState(firstLink);
+  const [loaded, setLoaded] = useState<typeof Later | 'failed'>();
+
+  const loadApi = useCallback(() => {
+    const later = loadLater();
+    later.then(setLoaded, () => setLoaded('failed'));
+    return later;
+  }, []);
 
   useEffect(() => {
+    if (firstLink.page === 'ticket') void loadApi().catch(() => undefined);
     const onHashChange = (): void => location.reload();
     addEventListener('hashchange', onHashChange);
     return () => removeEventListener('hashchange', onHashChange);
-  }, []);
+  }, [firstLink, loadApi]);
 
-  function showTicket(held: string): void {
-    history.replaceState(null, '', ticketPath(held));
-    setSecret(held);
+  function showTicket(secret: string): void {
+    history.replaceState(null, '', ticketPath(secret));
+    setLink({ page: 'ticket', secret });
   }
 
+  const source = { firstRead, loadApi, onTicket: showTicket };
   return (
     <Root>
-      {secret === undefined ? (
-        <JoinScreen joinCode={joinCode ?? ''} firstRead={firstRead} loadApi={loadLater} onTicket={showTicket} />
-      ) : (
-        <TicketPage secret={secret} />
-      )}
+      <GoHomeContext.Provider value={goHome}>
+        {link.page === 'join' && <JoinScreen {...source} venueKey={link.venue} onVenue={goToVenue} />}
+        {link.page === 'venue' && (
+          <VenueScreen
+            {...source}
+            venueKey={link.venue}
+            onJoin={() => goTo(remoteJoinPath(link.venue.branch_id))}
+            onScan={() => goTo('/scan')}
+          />
+        )}
+        {link.page === 'ticket' && <TicketPage secret={link.secret} loaded={loaded} />}
+        {typeof loaded === 'object' && <loaded.CallWatch onCalled={showTicket} />}
+      </GoHomeContext.Provider>
     </Root>
   );
 }
 
-export function show(joinCode: string | undefined, firstRead: Promise<Venue> | undefined): void {
-  mount(GuestPages, { joinCode, firstRead });
+export function show(firstLink: GuestLink, firstRead: Promise<Venue> | undefined): void {
+  mount(GuestPages, { firstLink, firstRead });
 }

@@ -43,7 +43,7 @@ async function start(settings: Settings, onStop: (stop: Stop) => void): Promise<
 
   const localUrl = reachableUrl(settings.host, http.port);
   const publicUrl = settings.publicUrl ?? localUrl;
-  http.answerWith(getRequestListener(createApp({ database, keys, rpcs, mailer, publicUrl }).fetch));
+  http.answerWith(getRequestListener(createApp({ database, keys, rpcs, mailer, publicUrl, settings }).fetch));
   onStop(http.stop);
 
   if (owners.length === 0) say('Nobody may create a business until you name them with --owners.');

@@ -22,6 +22,15 @@ const options = [
   new Option('--postgres-bin <folder>', "the folder of PostgreSQL's programs, in place of a search").env(
     'VQ_POSTGRES_BIN',
   ),
+  new Option('--radar-key <key>', "Radar's publishable key; without one there are no maps").env(
+    'RADAR_PUBLISHABLE_KEY',
+  ),
+  new Option('--radar-url <url>', "the origin of Radar's API").env('RADAR_API_URL'),
+  new Option('--app-id <id>', "the phone app's bundle id and package name, so that links open in it").env('VQ_APP_ID'),
+  new Option('--apple-team-id <id>', 'the Apple team that signs the phone app').env('VQ_APPLE_TEAM_ID'),
+  new Option('--android-fingerprints <list>', "SHA-256 fingerprints of the Android app's signing keys").env(
+    'VQ_ANDROID_FINGERPRINTS',
+  ),
 ];
 
 function urlWith(protocol: RegExp, example: string): v.GenericSchema<string> {
@@ -30,6 +39,30 @@ function urlWith(protocol: RegExp, example: string): v.GenericSchema<string> {
     v.check((url) => URL.canParse(url) && protocol.test(url), `must look like ${example}`),
   );
 }
+
+function originLike(example: string): v.GenericSchema<string> {
+  return v.pipe(
+    urlWith(/^https?:\/\/[^/?#]+\/?$/i, `${example}, with no path`),
+    v.transform((url) => new URL(url).origin),
+  );
+}
+
+function listOf(entry: v.GenericSchema<string>): v.GenericSchema<string | undefined, string[]> {
+  const entries = (list: string): string[] => list.split(/[,;،\s]+/).filter(Boolean);
+  return v.pipe(v.optional(v.string(), ''), v.transform(entries), v.array(entry));
+}
+
+/** Signing tools print these with colons or without, in either case. */
+const fingerprint = v.pipe(
+  v.string(),
+  v.regex(/^([\da-f]{2}:?){32}$/i, 'must be SHA-256 fingerprints such as 14:6D:…:E5, separated by commas'),
+  v.transform((hex) =>
+    hex
+      .toUpperCase()
+      .replaceAll(':', '')
+      .replace(/..(?!$)/g, '$&:'),
+  ),
+);
 
 const portRule = 'must be a number from 0 to 65535';
 
@@ -41,25 +74,39 @@ const settingsSchema = v.object({
     v.transform((folder) => resolve(folder)),
   ),
   host: v.pipe(v.optional(v.string(), ''), v.nonEmpty('must name an address')),
-  publicUrl: v.optional(
-    v.pipe(
-      urlWith(/^https?:\/\/[^/?#]+\/?$/i, 'https://queue.example.com, with no path'),
-      v.transform((url) => new URL(url).origin),
-    ),
-  ),
-  owners: v.optional(
-    v.pipe(
-      v.string(),
-      v.transform((list) => list.split(/[,;،\s]+/).filter(Boolean)),
-      v.array(v.union([v.literal('*'), emailAddress], 'must be email addresses separated by commas, or *')),
-    ),
-    '',
-  ),
+  publicUrl: v.optional(originLike('https://queue.example.com')),
+  owners: listOf(v.union([v.literal('*'), emailAddress], 'must be email addresses separated by commas, or *')),
   smtpUrl: v.optional(urlWith(/^smtps?:/, 'smtps://user:password@mail.example.com')),
   mailFrom: v.optional(v.string()),
   databaseUrl: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
   postgresBin: v.optional(v.string()),
+  // Every visitor is sent this, so a secret key must never pass.
+  radarKey: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^prj_(live|test)_pk_\w+$/, 'must be a publishable key, which starts with prj_live_pk_ or prj_test_pk_'),
+    ),
+  ),
+  radarUrl: v.optional(originLike('https://api.radar.io'), 'https://api.radar.io'),
+  appId: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'must look like com.example.queue')),
+  ),
+  appleTeamId: v.optional(
+    v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z\d]{10}$/, 'must be ten letters and digits')),
+  ),
+  androidFingerprints: listOf(fingerprint),
 });
+
+const checkedSettings = v.pipe(
+  settingsSchema,
+  v.forward(
+    v.check(
+      ({ appId, appleTeamId, androidFingerprints }) => Boolean(appId) || !(appleTeamId ?? androidFingerprints[0]),
+      'is needed with an Apple team or Android fingerprints',
+    ),
+    ['appId'],
+  ),
+);
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
@@ -70,7 +117,7 @@ export function addSettingOptions(command: Command): Command {
 export function parseSettings(given: Record<string, string>): Settings {
   // A variable set to nothing counts as unset.
   const trimmed = Object.entries(given).map(([name, value]) => [name, value.trim() || undefined]);
-  const result = v.safeParse(settingsSchema, Object.fromEntries(trimmed));
+  const result = v.safeParse(checkedSettings, Object.fromEntries(trimmed));
   if (result.success) return result.output;
 
   const [issue] = result.issues;

@@ -33,7 +33,7 @@ test.each([...rpcs.keys()])('%s answers junk in any argument with a stable code,
   // The owner also holds the ticket, so that no check of permission hides the others.
   const venue = await server.venue();
   const Authorization = `Bearer ${(await sessionOf(venue.staff)).access_token}`;
-  const { id, join_code } = venue.branch;
+  const { id, join_code, business_id } = venue.branch;
   const ticket = await venue.join(venue.staff);
   if (name !== 'call_ticket') await venue.here('call_next');
   if (['submit_feedback', 'bring_back', 'join_queue', 'join_remotely'].includes(name)) {
@@ -43,7 +43,7 @@ test.each([...rpcs.keys()])('%s answers junk in any argument with a stable code,
   const values = {
     ...{ branch_id: id, join_code, ticket_id: ticket.id, secret: ticket.secret, user_id: id },
     ...{ name: 'Shop', display_name: 'Sam', email: 'a@example.com', changes: {}, stars: 3 },
-    ...{ state: 'open', outcome: 'served', platform: 'web', device_token: 'token' },
+    ...{ state: 'open', outcome: 'served', platform: 'web', device_token: 'token', token: 'token', business_id },
   };
   const { args, required } = rpcs.get(name);
   const good = Object.fromEntries(args.slice(0, required).map(([argument]) => [argument, values[argument]]));

@@ -81,6 +81,11 @@ describe('one clear line', () => {
     ['--owners', 'owner'],
     ['--smtp-url', 'mail.example.com'],
     ['--database-url', 'mysql://localhost'],
+    ['--radar-key', 'prj_live_sk_0123'],
+    ['--radar-url', 'api.radar.io'],
+    ['--app-id', 'my queue'],
+    ['--apple-team-id', 'ABC'],
+    ['--android-fingerprints', '14:6D:E9'],
   ])('for %s %s', (flag, value) => expectOneLine([flag, value], new RegExp(`^${flag} \\([A-Z_]+\\) must`)));
 });
 

@@ -189,6 +189,7 @@ create index tickets_expiry on public.tickets (expires_at) where closed_at is nu
 create index tickets_missed on public.tickets (branch_id, closed_at) where state = 'no_show';
 create index tickets_served on public.tickets (line_id, closed_at) where state = 'served';
 create index tickets_calls on public.tickets (branch_id, called_at) where called_at is not null;
+create index tickets_by_day on public.tickets (branch_id, service_day);
 create index on public.tickets (guest_id) where guest_id is not null;
 create index on public.tickets (counter_id) where counter_id is not null;
 create index on public.tickets (replaced_by) where replaced_by is not null;
@@ -235,12 +236,15 @@ create table public.feedback (
   id uuid primary key default gen_random_uuid(),
   ticket_id uuid not null unique references public.tickets on delete cascade,
   branch_id uuid not null references public.branches on delete cascade,
+  -- Any holder may rate, and their comment goes when their account does.
+  author_id uuid references auth.users on delete set null,
   stars integer not null,
   comment text,
   created_at timestamptz not null
 );
 
 create index on public.feedback (branch_id, created_at);
+create index on public.feedback (author_id);
 
 alter table public.feedback enable row level security;
 
@@ -315,6 +319,17 @@ create table private.allowed_owners (
 );
 
 alter table private.allowed_owners enable row level security;
+
+-- schemas/2-tables/16-handovers.sql
+
+-- Lets an anonymous guest's tickets follow them into an account.
+create table private.handovers (
+  user_id uuid primary key references auth.users on delete cascade,
+  token text not null unique,
+  expires_at timestamptz not null
+);
+
+alter table private.handovers enable row level security;
 
 -- schemas/3-rules/access/allow_if.sql
 
@@ -497,6 +512,103 @@ begin
   );
 end $$;
 
+-- schemas/3-rules/accounts/drop_user.sql
+
+-- Removes an account, and whatever would still tie its visits to one another.
+create function private.drop_user(user_id uuid) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+begin
+  update public.ticket_events e set actor_id = null
+  where e.actor_id = user_id and e.action in ('joined', 'updated', 'left')
+    and e.ticket_id in (select h.ticket_id from public.ticket_holders h where h.user_id = user_id);
+  delete from private.requests r where r.user_id = user_id;
+  delete from auth.users u where u.id = user_id;
+end $$;
+
+-- schemas/3-rules/accounts/lock_guest.sql
+
+-- Locks a guest, then each branch where they hold a ticket, in id order so that nothing can deadlock.
+create function private.lock_guest(user_id uuid) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch_id uuid;
+begin
+  perform private.lock_user(user_id);
+  for branch_id in
+    select distinct t.branch_id from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
+    where h.user_id = user_id order by 1
+  loop
+    perform private.lock_branch(branch_id);
+  end loop;
+end $$;
+
+-- schemas/3-rules/accounts/lock_user.sql
+
+-- Stops a join from slipping in while its account is merged or deleted. Taken before any branch's lock.
+create function private.lock_user(user_id uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended(user_id::text, 0));
+end $$;
+
+-- schemas/3-rules/figures/average_wait.sql
+
+-- Minutes from joining to the call, for the last 100 guests called within 30 days. Null until there are 5.
+create function private.average_wait(branch_id uuid) returns integer
+language plpgsql stable set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  since timestamptz := private.now() - interval '30 days';
+begin
+  return (
+    select round(avg(extract(epoch from recent.waited)) / 60)
+    from (
+      select t.called_at - t.joined_at as waited from public.tickets t
+      -- A guest who was brought back counts once, by their first call.
+      where t.branch_id = branch_id and t.called_at > since and t.issued_at = t.joined_at
+      order by t.called_at desc limit 100
+    ) recent
+    having count(*) >= 5
+  );
+end $$;
+
+-- schemas/3-rules/figures/busy_hours.sql
+
+-- For each hour of a day's opening, the joins in that hour on the same weekday of the four weeks before, as a
+-- percentage of the busiest. Hours past midnight count on from 24. Empty until there are 10 joins to go by.
+create function private.busy_hours(branch public.branches, day date) returns jsonb
+language plpgsql stable set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  first_hour integer;
+  last_hour integer;
+begin
+  select private.hour_of_day(branch, day, min(s.opens_at)),
+    private.hour_of_day(branch, day, max(s.closes_at) - interval '1 second')
+  into first_hour, last_hour from private.shifts(branch, day, day) s;
+
+  return (
+    with counted as (
+      select date_trunc('hour', t.joined_at at time zone branch.timezone) - t.service_day as since_midnight,
+        count(*) as joins
+      from public.tickets t
+      where t.branch_id = branch.id and t.service_day in (day - 7, day - 14, day - 21, day - 28)
+        and t.issued_at = t.joined_at
+      group by 1
+    ), hours as (
+      select hour, coalesce(c.joins, 0) as joins, max(c.joins) over () as busiest
+      from generate_series(first_hour, last_hour) hour
+      left join counted c on c.since_midnight = make_interval(hours => hour)
+    )
+    select case when sum(h.joins) >= 10 then jsonb_agg(
+      jsonb_build_object('hour', h.hour, 'level', round(100.0 * h.joins / h.busiest)) order by h.hour
+    ) else '[]' end
+    from hours h
+  );
+end $$;
+
 -- schemas/3-rules/input/branch_by_code.sql
 
 create function private.branch_by_code(typed text) returns uuid
@@ -505,6 +617,20 @@ declare
   code text := upper(replace(private.plain_token(typed), '-', ''));
 begin
   return (select b.id from public.branches b where b.join_code = code);
+end $$;
+
+-- schemas/3-rules/input/find_branch.sql
+
+create function private.find_branch(branch_id uuid) returns public.branches
+language plpgsql stable set search_path = '' as $$
+declare
+  branch public.branches;
+begin
+  select * into branch from public.branches b where b.id = branch_id;
+  if not found then
+    raise 'venue_not_found';
+  end if;
+  return branch;
 end $$;
 
 -- schemas/3-rules/input/parse_choice.sql
@@ -1026,11 +1152,14 @@ create function private.branch_reply(branch_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
   branch public.branches;
+  business public.businesses;
 begin
   select * into branch from public.branches b where b.id = branch_id;
+  select * into business from public.businesses z where z.id = branch.business_id;
   return private.venue_reply(branch) || jsonb_build_object(
     'business_id', branch.business_id,
-    'business_name', (select z.name from public.businesses z where z.id = branch.business_id),
+    'business_name', business.name,
+    'owns_business', business.owner_id = auth.uid(),
     'role', private.role_at(branch.id),
     'service_minutes', branch.service_minutes,
     'grace_minutes', branch.grace_minutes,
@@ -1038,6 +1167,15 @@ begin
     'join_code', branch.join_code,
     'created_at', branch.created_at
   );
+end $$;
+
+-- schemas/3-rules/replies/stars_of.sql
+
+create function private.stars_of(ticket_id uuid) returns integer
+language plpgsql stable set search_path = '' as $$
+#variable_conflict use_variable
+begin
+  return (select f.stars from public.feedback f where f.ticket_id = ticket_id);
 end $$;
 
 -- schemas/3-rules/replies/ticket_fields.sql
@@ -1084,7 +1222,7 @@ end $$;
 
 -- schemas/3-rules/replies/ticket_reply.sql
 
--- Null for no ticket. Only a holder is given the secret.
+-- Null for no ticket. Only a holder is given the secret and the rating.
 create function private.ticket_reply(ticket_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 #variable_conflict use_variable
@@ -1092,6 +1230,7 @@ declare
   ticket public.tickets;
   branch public.branches;
   rank integer;
+  is_held boolean := private.holds(ticket_id);
 begin
   select * into ticket from public.tickets t where t.id = ticket_id;
   if not found then
@@ -1105,7 +1244,8 @@ begin
   return private.ticket_fields(ticket) || jsonb_build_object(
     'position', rank,
     'wait_minutes', case when rank is not null then private.wait_minutes(ticket.line_id, rank) end,
-    'secret', case when private.holds(ticket.id) then ticket.secret end,
+    'secret', case when is_held then ticket.secret end,
+    'stars', case when is_held and ticket.state = 'served' then private.stars_of(ticket.id) end,
     'venue', private.venue_heading(branch),
     'version', branch.version,
     'server_time', private.now()
@@ -1268,6 +1408,15 @@ begin
   perform private.record_change(ticket, outcome::text::public.ticket_action);
 end $$;
 
+-- schemas/3-rules/tickets/is_recent.sql
+
+-- A ticket's link works, and its visit can be rated, until 48 hours after it ends.
+create function private.is_recent(ticket public.tickets) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return ticket.closed_at is null or ticket.closed_at >= private.now() - interval '48 hours';
+end $$;
+
 -- schemas/3-rules/tickets/issue_ticket.sql
 
 -- Puts a draft at the back of a line. Staff may add walk-ins whatever the hours, state or cap.
@@ -1316,10 +1465,12 @@ create function private.join_branch(branch_id uuid, line_id uuid, draft public.t
 returns jsonb
 language plpgsql set search_path = '' as $$
 declare
-  branch public.branches := private.lock_branch(branch_id);
+  branch public.branches;
   held uuid;
   request record;
 begin
+  perform private.lock_user(auth.uid());
+  branch := private.lock_branch(branch_id);
   if branch.id is null then
     raise 'venue_not_found';
   end if;
@@ -1427,6 +1578,15 @@ begin
     ticket, case when first_call then 'called' else 'called_again' end::public.ticket_action, out_of_turn
   );
   perform private.publish(ticket.branch_id, array[ticket.line_id]);
+end $$;
+
+-- schemas/3-rules/time/hour_of_day.sql
+
+-- The local hour at a moment, counted from that day's midnight: 1 a.m. on the next day is 25.
+create function private.hour_of_day(branch public.branches, day date, moment timestamptz) returns integer
+language plpgsql stable set search_path = '' as $$
+begin
+  return floor(extract(epoch from (moment at time zone branch.timezone) - day) / 3600);
 end $$;
 
 -- schemas/3-rules/time/local_day.sql
@@ -1614,7 +1774,8 @@ create policy "Owners see what was done to their tickets" on public.ticket_event
 for select to authenticated
 using (private.role_at((select t.branch_id from public.tickets t where t.id = ticket_id)) = 'owner');
 
-grant select on public.feedback to authenticated;
+-- Not the author.
+grant select (id, ticket_id, branch_id, stars, comment, created_at) on public.feedback to authenticated;
 create policy "Holders and owners see feedback" on public.feedback
 for select to authenticated using (private.holds(ticket_id) or private.role_at(branch_id) = 'owner');
 
@@ -1841,6 +2002,102 @@ end $$;
 
 grant execute on function public.create_business to authenticated;
 
+-- schemas/5-rpc/delete_account.sql
+
+-- Erases the caller. Their visits stay in each venue's figures, with nothing to say whose they were.
+create function public.delete_account() returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  user_id uuid := auth.uid();
+  ticket public.tickets;
+  branch_ids uuid[];
+begin
+  perform private.lock_guest(user_id);
+  if exists (select from public.businesses z where z.owner_id = user_id) then
+    raise 'owns_business';
+  end if;
+
+  for ticket in select * from public.tickets t where t.guest_id = user_id and t.closed_at is null loop
+    perform private.end_ticket(ticket, 'left');
+  end loop;
+  with erased as (
+    update public.tickets t set display_name = null, note = null, secret = null, guest_id = null
+    where t.guest_id = user_id returning t.branch_id, t.closed_at
+  )
+  select array_agg(distinct e.branch_id) into branch_ids from erased e where e.closed_at > private.bring_back_since();
+  -- A console may still be showing the name under Missed.
+  perform private.publish(branch_id) from unnest(branch_ids) branch_id;
+
+  update public.feedback f set comment = null where f.author_id = user_id;
+  delete from private.invitations i where i.invited_by = user_id or i.email = private.verified_email();
+  perform private.drop_user(user_id);
+end $$;
+
+grant execute on function public.delete_account to authenticated;
+
+-- schemas/5-rpc/delete_business.sql
+
+-- Removes a business for good, with its branches, tickets and feedback.
+create function public.delete_business(business_id uuid, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch_ids uuid[];
+begin
+  if not private.is_new_request(request_id, 'delete_business', business_id) then
+    return;
+  end if;
+  perform from public.businesses z where z.id = business_id and z.owner_id = auth.uid() for update;
+  perform private.allow_if(found and private.verified_email() is not null);
+
+  branch_ids := array(select b.id from public.branches b where b.business_id = business_id order by 1);
+  perform private.lock_branch(branch_id) from unnest(branch_ids) branch_id;
+  if exists (select from public.tickets t where t.branch_id = any (branch_ids) and t.closed_at is null) then
+    raise 'business_has_guests';
+  end if;
+
+  delete from public.tickets t where t.branch_id = any (branch_ids);
+  delete from public.businesses z where z.id = business_id;
+end $$;
+
+grant execute on function public.delete_business to authenticated;
+
+-- schemas/5-rpc/finish_handover.sql
+
+-- Moves an anonymous guest's tickets to the caller's account, and removes the anonymous one.
+create function public.finish_handover(token text, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  guest_id uuid;
+begin
+  perform private.allow_if(private.verified_email() is not null);
+  perform private.lock_user(auth.uid());
+  if not private.is_new_request(request_id, 'finish_handover', null) then
+    return;
+  end if;
+
+  perform private.lock_guest(h.user_id) from private.handovers h where h.token = token;
+  -- A guest who has since linked an email of their own is an account, and is never taken over.
+  select h.user_id into guest_id from private.handovers h join auth.users u on u.id = h.user_id
+  where h.token = token and h.expires_at > private.now() and u.is_anonymous;
+  if not found then
+    raise 'handover_expired';
+  end if;
+
+  update public.tickets t set guest_id = auth.uid() where t.guest_id = guest_id;
+  update public.feedback f set author_id = auth.uid() where f.author_id = guest_id;
+  insert into public.ticket_holders as kept
+  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at from public.ticket_holders h
+  where h.user_id = guest_id
+  on conflict on constraint ticket_holders_pkey do update
+  set platform = excluded.platform, device_token = excluded.device_token where kept.device_token is null;
+  perform private.drop_user(guest_id);
+end $$;
+
+grant execute on function public.finish_handover to authenticated;
+
 -- schemas/5-rpc/get_console.sql
 
 -- Given the `since` version that the caller holds, a waiting ticket that has not changed comes as its number alone.
@@ -1905,19 +2162,34 @@ grant execute on function public.get_ticket to authenticated;
 
 create function public.get_venue(join_code text default null, branch_id uuid default null) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
-#variable_conflict use_variable
-declare
-  wanted uuid := case when join_code is null then branch_id else private.branch_by_code(join_code) end;
-  branch public.branches;
 begin
-  select * into branch from public.branches b where b.id = wanted;
-  if not found then
-    raise 'venue_not_found';
-  end if;
-  return private.venue_reply(branch);
+  return private.venue_reply(
+    private.find_branch(case when join_code is null then branch_id else private.branch_by_code(join_code) end)
+  );
 end $$;
 
 grant execute on function public.get_venue to anon, authenticated;
+
+-- schemas/5-rpc/get_venue_trends.sql
+
+-- What a venue is usually like. It is apart from get_venue, which every change broadcasts.
+create function public.get_venue_trends(branch_id uuid) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  moment timestamptz := private.now();
+  branch public.branches := private.find_branch(branch_id);
+  day date := coalesce(private.open_shift_day(branch, moment), private.local_day(branch, moment));
+begin
+  return jsonb_build_object(
+    'average_wait_minutes', private.average_wait(branch.id),
+    'weekday', to_char(day::timestamp, 'dy'),
+    'hour', private.hour_of_day(branch, day, moment),
+    'busy_hours', private.busy_hours(branch, day)
+  );
+end $$;
+
+grant execute on function public.get_venue_trends to anon, authenticated;
 
 -- schemas/5-rpc/invite_staff.sql
 
@@ -2012,6 +2284,49 @@ end $$;
 
 grant execute on function public.list_branches to authenticated;
 
+-- schemas/5-rpc/list_history.sql
+
+-- An account's finished tickets, newest first, 30 at a time. `before` is the last ticket of the page before.
+create function public.list_history(before uuid default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  page_size constant integer := 30;
+  before_time timestamptz := 'infinity';
+  visits jsonb;
+begin
+  perform private.allow_if(private.verified_email() is not null and (before is null or private.holds(before)));
+  if before is not null then
+    select t.joined_at into before_time from public.tickets t where t.id = before;
+  end if;
+
+  visits := to_jsonb(array(
+    select jsonb_build_object(
+      'id', page.id,
+      'branch_id', page.branch_id,
+      'venue', jsonb_build_object('name_en', b.name_en, 'name_ar', b.name_ar),
+      'number', page.number,
+      'state', page.state,
+      'close_reason', page.close_reason,
+      'joined_at', page.joined_at,
+      'called_at', page.called_at,
+      'stars', private.stars_of(page.id),
+      'secret', case when private.is_recent(page) then page.secret end
+    )
+    from (
+      select t.* from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
+      where h.user_id = auth.uid() and t.closed_at is not null and t.replaced_by is null
+        and (t.joined_at, t.id) < (before_time, before)
+      order by t.joined_at desc, t.id desc limit page_size + 1
+    ) page
+    join public.branches b on b.id = page.branch_id
+    order by page.joined_at desc, page.id desc
+  ));
+  return jsonb_build_object('visits', visits - page_size, 'has_more', jsonb_array_length(visits) > page_size);
+end $$;
+
+grant execute on function public.list_history to authenticated;
+
 -- schemas/5-rpc/list_tickets.sql
 
 -- The active tickets that the caller holds, newest first.
@@ -2061,7 +2376,7 @@ declare
   ticket public.tickets;
 begin
   select * into ticket from public.tickets t where t.secret = secret;
-  if not found or ticket.closed_at < private.now() - interval '48 hours' then
+  if not found or not private.is_recent(ticket) then
     raise 'ticket_not_found';
   end if;
 
@@ -2172,6 +2487,27 @@ end $$;
 
 grant execute on function public.skip_ticket to authenticated;
 
+-- schemas/5-rpc/start_handover.sql
+
+-- An anonymous guest asks for this token before signing in, and gives it to finish_handover afterwards.
+create function public.start_handover() returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  guest_id uuid := private.require_user();
+  handover private.handovers;
+begin
+  perform private.allow_if((select u.is_anonymous from auth.users u where u.id = guest_id));
+
+  insert into private.handovers values (guest_id, private.random_secret(), private.now() + interval '1 hour')
+  on conflict (user_id) do update set
+    token = case when handovers.expires_at > private.now() then handovers.token else excluded.token end,
+    expires_at = excluded.expires_at
+  returning * into handover;
+  return jsonb_build_object('token', handover.token);
+end $$;
+
+grant execute on function public.start_handover to authenticated;
+
 -- schemas/5-rpc/submit_feedback.sql
 
 create function public.submit_feedback(
@@ -2185,19 +2521,19 @@ begin
   if private.is_new_request(request_id, 'submit_feedback', ticket_id) then
     if ticket.state <> 'served' or ticket.replaced_by is not null then
       raise 'ticket_not_served';
-    elsif ticket.closed_at < private.now() - interval '48 hours' then
+    elsif not private.is_recent(ticket) then
       raise 'feedback_too_late';
     end if;
 
-    insert into public.feedback (ticket_id, branch_id, stars, comment, created_at) values (
-      ticket_id, ticket.branch_id, private.parse_number(stars, 1, 5, 'invalid_stars'),
+    insert into public.feedback (ticket_id, branch_id, author_id, stars, comment, created_at) values (
+      ticket_id, ticket.branch_id, auth.uid(), private.parse_number(stars, 1, 5, 'invalid_stars'),
       private.parse_text(comment, 500, 'comment_too_long'), private.now()
     ) on conflict do nothing;
     if not found then
       raise 'feedback_already_given';
     end if;
   end if;
-  return (select to_jsonb(f) from public.feedback f where f.ticket_id = ticket_id);
+  return (select to_jsonb(f) - 'author_id' from public.feedback f where f.ticket_id = ticket_id);
 end $$;
 
 grant execute on function public.submit_feedback to authenticated;

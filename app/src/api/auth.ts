@@ -42,16 +42,24 @@ export async function renewSession(): Promise<boolean> {
   return !error;
 }
 
+export function sessionKind(): Promise<'none' | 'anonymous' | 'account'> {
+  return withTimeLimit(async () => {
+    const user = (await (await getClient()).auth.getSession()).data.session?.user;
+    if (!user) return 'none';
+    return user.is_anonymous ? 'anonymous' : 'account';
+  });
+}
+
 export function sendCode(email: string): Promise<void> {
   return ask({ offline: 'unreachable', uncoded: 'code_not_sent' }, (auth) => auth.signInWithOtp({ email }));
 }
 
-export function signInWithCode(email: string, token: string): Promise<void> {
+export function verifyCode(email: string, token: string): Promise<void> {
   return ask(unreachable, (auth) => auth.verifyOtp({ email, token, type: 'email' }));
 }
 
 /** This device only. */
-export function signOut(): Promise<void> {
+export function endSession(): Promise<void> {
   return ask(unreachable, (auth) => auth.signOut({ scope: 'local' }));
 }
 

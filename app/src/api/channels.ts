@@ -40,6 +40,28 @@ function subscribe(topic: string, shared: Shared): void {
     .catch(tryAgain);
 }
 
+const answerWithinMs = 1500;
+let isChecking = false;
+
+/**
+ * A socket that died while the phone slept looks open for up to a minute. A heartbeat sent while the one
+ * before is unanswered makes supabase-js reconnect at once.
+ */
+export function checkSocket(): void {
+  if (isChecking) return;
+  isChecking = true;
+  const beat = (): void =>
+    void getClient().then(
+      ({ realtime }) => realtime.sendHeartbeat(),
+      () => undefined,
+    );
+  beat();
+  setTimeout(() => {
+    beat();
+    isChecking = false;
+  }, answerWithinMs);
+}
+
 /** Returns the stop. */
 export function listen(topic: string, listener: Listener): () => void {
   const shared = topics.get(topic) ?? { listeners: new Set<Listener>(), isLive: false };

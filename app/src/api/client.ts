@@ -3,7 +3,7 @@ import { textStore } from '../platform/cache';
 import { type Config, loadConfig } from './config';
 import { withTimeLimit } from './time-limit';
 
-const storageKey = 'session';
+export const storageKey = 'session';
 let client: SupabaseClient | undefined;
 
 /**

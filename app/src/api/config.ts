@@ -8,6 +8,8 @@ export interface Config {
   /** The origin that QR codes hold. */
   publicUrl: string;
   signInCodes: 'email' | 'terminal';
+  /** Unset when there are no maps. */
+  radar?: { url: string; key: string };
 }
 
 let loading: Promise<Config> | undefined;

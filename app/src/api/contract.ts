@@ -11,12 +11,14 @@ const typedNumber = v.union([v.number(), v.string()]);
 
 const locale = v.picklist(['en', 'ar']);
 const queueState = v.picklist(['open', 'paused', 'closed']);
-const hours = v.record(v.picklist(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']), v.array(text));
+const weekday = v.picklist(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
+const hours = v.record(weekday, v.array(text));
 const stamped = { version: count, server_time: time };
 
+const venueName = v.strictObject({ name_en: v.nullable(text), name_ar: v.nullable(text) });
+
 const venueHeading = v.strictObject({
-  name_en: v.nullable(text),
-  name_ar: v.nullable(text),
+  ...venueName.entries,
   queue_state: queueState,
   in_hours: v.boolean(),
 });
@@ -38,10 +40,19 @@ const venue = v.strictObject({
   lng: v.nullable(v.number()),
 });
 
+const trends = v.strictObject({
+  average_wait_minutes: v.nullable(count),
+  weekday,
+  /** Hours count from the midnight that began `weekday`, so they pass 24 at a venue that is open late. */
+  hour: count,
+  busy_hours: v.array(v.strictObject({ hour: count, level: count })),
+});
+
 const branch = v.strictObject({
   ...venue.entries,
   business_id: id,
   business_name: text,
+  owns_business: v.boolean(),
   role: v.picklist(['owner', 'staff']),
   service_minutes: count,
   grace_minutes: count,
@@ -98,7 +109,25 @@ const ticket = v.strictObject({
   position: v.nullable(count),
   wait_minutes: v.nullable(count),
   secret: v.nullable(text),
+  stars: v.nullable(count),
   venue: venueHeading,
+});
+
+const visit = v.strictObject({
+  ...v.pick(ticket, ['id', 'branch_id', 'number', 'state', 'close_reason', 'joined_at', 'called_at', 'stars', 'secret'])
+    .entries,
+  venue: venueName,
+});
+
+const ticketChanges = v.partial(v.strictObject({ on_my_way: v.boolean(), alert_at_ahead: count, locale }));
+
+const feedback = v.strictObject({
+  id,
+  ticket_id: id,
+  branch_id: id,
+  stars: count,
+  comment: v.nullable(text),
+  created_at: time,
 });
 
 const consoleReply = v.strictObject({
@@ -117,15 +146,24 @@ const party = { party_size: v.optional(typedNumber), note: v.optional(text), loc
 
 export const rpcs = {
   get_venue: { args: v.strictObject({ join_code: v.optional(text), branch_id: v.optional(id) }), reply: venue },
+  get_venue_trends: { args: v.strictObject({ branch_id: id }), reply: trends },
   join_queue: { args: v.strictObject({ join_code: text, display_name: text, ...party, ...request }), reply: ticket },
+  join_remotely: { args: v.strictObject({ ...onBranch, display_name: text, ...party }), reply: ticket },
   list_tickets: { args: v.strictObject({}), reply: v.array(ticket) },
   open_ticket: { args: v.strictObject({ secret: text }), reply: ticket },
-  update_ticket: {
-    args: v.strictObject({ ...onTicket, changes: v.partial(v.strictObject({ on_my_way: v.boolean(), locale })) }),
-    reply: ticket,
-  },
+  update_ticket: { args: v.strictObject({ ...onTicket, changes: ticketChanges }), reply: ticket },
   leave_queue: { args: v.strictObject(onTicket), reply: ticket },
+  submit_feedback: { args: v.strictObject({ ...onTicket, stars: count, comment: v.optional(text) }), reply: feedback },
 
+  list_history: {
+    args: v.strictObject({ before: v.optional(id) }),
+    reply: v.strictObject({ visits: v.array(visit), has_more: v.boolean() }),
+  },
+  start_handover: { args: v.strictObject({}), reply: v.strictObject({ token: text }) },
+  finish_handover: { args: v.strictObject({ token: text, ...request }), reply: v.null() },
+  delete_account: { args: v.strictObject({}), reply: v.null() },
+
+  delete_business: { args: v.strictObject({ business_id: id, ...request }), reply: v.null() },
   create_business: {
     args: v.strictObject({ name: text, branch: v.optional(branchChanges), ...request }),
     reply: branch,
@@ -176,6 +214,10 @@ export type Locale = v.InferOutput<typeof locale>;
 export type QueueState = v.InferOutput<typeof queueState>;
 export type Hours = v.InferOutput<typeof hours>;
 export type Weekday = keyof Hours;
+export type VenueName = v.InferOutput<typeof venueName>;
+export type Trends = v.InferOutput<typeof trends>;
+export type Visit = v.InferOutput<typeof visit>;
+export type TicketChanges = v.InferOutput<typeof ticketChanges>;
 export type VenueHeading = v.InferOutput<typeof venueHeading>;
 export type Venue = v.InferOutput<typeof venue>;
 export type Branch = v.InferOutput<typeof branch>;

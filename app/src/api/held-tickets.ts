@@ -1,5 +1,6 @@
+import { currentLocale } from '../i18n/locale';
 import { cached } from '../platform/cache';
-import type { Ticket } from './contract';
+import type { Locale, Ticket } from './contract';
 import { serverNow } from './server-clock';
 
 export interface HeldTicket {
@@ -7,23 +8,44 @@ export interface HeldTicket {
   ticket: Ticket;
   /** By this device's clock. */
   updatedAt: number;
+  /** This device's language when the ticket was last told of it. */
+  locale: Locale;
+  /** The last alert that this device raised for it. */
+  alerted?: string;
 }
 
-const held = cached<HeldTicket[]>('tickets');
+/** This device's tickets, as last seen. One that has ended stays until the guest has seen how. */
+export const held = cached<HeldTicket[]>('tickets');
 
-/** This device's tickets, as last seen. */
 export function heldTickets(): HeldTicket[] {
   return held.get() ?? [];
+}
+
+export function heldTicket(secret: string): HeldTicket | undefined {
+  return heldTickets().find((entry) => entry.secret === secret);
+}
+
+export function activeTicketAt(branchId: string): HeldTicket | undefined {
+  return heldTickets().find(({ ticket }) => ticket.branch_id === branchId && !ticket.closed_at);
 }
 
 export function forgetTicket(secret: string): void {
   held.set(heldTickets().filter((entry) => entry.secret !== secret));
 }
 
-/** Keeps a ticket while it is active, and a missed one for the hour in which staff can bring it back. */
+export function noteOnTicket(secret: string, changes: Partial<HeldTicket>): void {
+  held.set(heldTickets().map((entry) => (entry.secret === secret ? { ...entry, ...changes } : entry)));
+}
+
 export function rememberTicket(secret: string, ticket: Ticket): void {
-  const others = heldTickets().filter((entry) => entry.secret !== secret);
-  const isKept =
-    !ticket.closed_at || (ticket.state === 'no_show' && serverNow() - Date.parse(ticket.closed_at) < 3_600_000);
-  held.set(isKept ? [{ secret, ticket, updatedAt: Date.now() }, ...others] : others);
+  const seen = { ticket, updatedAt: Date.now() };
+  if (ticket.stars !== null) forgetTicket(secret);
+  else if (heldTicket(secret)) noteOnTicket(secret, seen);
+  else if (!ticket.closed_at) held.set([{ secret, locale: currentLocale(), ...seen }, ...heldTickets()]);
+}
+
+/** Staff can undo a no-show or a removal for an hour, and the guest needs the ticket for that. */
+export function mayBeBroughtBack({ state, close_reason, closed_at }: Ticket): boolean {
+  const wasEndedForThem = state === 'no_show' || (state === 'removed' && close_reason === null);
+  return wasEndedForThem && serverNow() - Date.parse(closed_at ?? '') < 3_600_000;
 }

@@ -1,5 +1,5 @@
 import { onPresenceChange } from '../platform/presence';
-import { listen } from './channels';
+import { checkSocket, listen } from './channels';
 import type { Audience, Broadcast } from './contract';
 import { codeOf } from './refusal';
 
@@ -38,21 +38,23 @@ export interface Freshness {
  */
 export function keepFresh<Reply>({ subscriptions, read, onRead, onFailure }: Options<Reply>): Freshness {
   const liveTopics = new Set<string>();
-  const isLive = (): boolean => liveTopics.size > 0 && liveTopics.size === subscriptions.length;
+  const isLive = (): boolean => liveTopics.size === subscriptions.length;
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let current = Promise.resolve();
   let next: Promise<void> | undefined;
+  let readsBegun = 0;
 
   async function readNow(): Promise<void> {
     next = undefined;
     clearTimeout(timer);
     if (stopped) return;
+    const thisRead = ++readsBegun;
     const outcome = await read().then(
       (reply) => ({ reply }),
       (error: unknown) => ({ code: codeOf(error) }),
     );
-    if (stopped) return;
+    if (stopped || thisRead !== readsBegun) return;
 
     // Jitter keeps a crowd from asking all at once.
     const wait = ('reply' in outcome && isLive() ? checkWhileLiveMs : pollMs) * (0.75 + Math.random() / 2);
@@ -66,6 +68,13 @@ export function keepFresh<Reply>({ subscriptions, read, onRead, onFailure }: Opt
     return (next ??= current = current.then(readNow));
   }
 
+  /** A read that began before the phone slept may hang until its time limit, so nothing waits for it. */
+  function comeBack(): void {
+    next = undefined;
+    current = readNow();
+    if (subscriptions.length > 0) checkSocket();
+  }
+
   const stops = subscriptions.map(({ topic, onMessage }) =>
     listen(topic, {
       onMessage,
@@ -77,7 +86,7 @@ export function keepFresh<Reply>({ subscriptions, read, onRead, onFailure }: Opt
       },
     }),
   );
-  stops.push(onPresenceChange(() => void refresh()));
+  stops.push(onPresenceChange(comeBack));
   void refresh();
 
   return {

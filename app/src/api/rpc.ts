@@ -29,3 +29,12 @@ export async function guestRpc<Name extends RpcName>(name: Name, args: RpcArgs<N
     return send();
   });
 }
+
+/** For calls about a ticket. If the session that held it has gone, its link makes the new one a holder. */
+export function asHolder<Reply>(secret: string, send: () => Promise<Reply>): Promise<Reply> {
+  return send().catch(async (error: unknown) => {
+    if (!['not_signed_in', 'not_allowed'].includes(codeOf(error))) throw error;
+    await guestRpc('open_ticket', { secret });
+    return send();
+  });
+}

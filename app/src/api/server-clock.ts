@@ -1,4 +1,8 @@
-let offsetMs = 0;
+import { cached } from '../platform/cache';
+
+/** Kept, so that a countdown is right before the first reply, and with no network. */
+const knownOffset = cached<number>('clock-offset');
+let offsetMs = knownOffset.get() ?? 0;
 
 /** The server's time in epoch milliseconds. A phone's own clock may be minutes wrong. */
 export function serverNow(): number {
@@ -8,5 +12,6 @@ export function serverNow(): number {
 /** Corrects the clock only as far as a reply proves it wrong, so that a slow reply cannot skew it. */
 export function learnServerTime(reply: unknown, sentAt: number): void {
   const stamped = Date.parse((reply as { server_time?: string } | null)?.server_time ?? '');
-  if (stamped) offsetMs = Math.min(Math.max(offsetMs, stamped - Date.now()), stamped - sentAt);
+  const corrected = Math.min(Math.max(offsetMs, stamped - Date.now()), stamped - sentAt);
+  if (stamped && corrected !== offsetMs) knownOffset.set((offsetMs = corrected));
 }

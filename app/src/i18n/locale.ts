@@ -5,10 +5,17 @@ import { applyLanguage, deviceLanguages } from '../platform/language';
 import { loadCatalogue } from './catalogues';
 
 /** Unset follows the device. */
-const chosenLocale = cached<Locale>('locale');
+export const chosenLocale = cached<Locale>('locale');
 
 /** Plain `ar` gives Western digits on some systems and Arabic-Indic ones on others. */
 export const formatTags: Record<Locale, string> = { en: 'en', ar: 'ar-u-nu-arab' };
+
+/** Each in its own language, so that someone lost in the other can find it. */
+export const languageNames: Record<Locale, string> = { en: 'English', ar: 'العربية' };
+
+export function currentLocale(): Locale {
+  return i18n.locale as Locale;
+}
 
 export function directionOf(locale: Locale): 'ltr' | 'rtl' {
   return locale === 'ar' ? 'rtl' : 'ltr';
@@ -29,7 +36,8 @@ export function startLocale(): Promise<void> {
   return activate(chosenLocale.get() ?? deviceLocale());
 }
 
-export function chooseLocale(locale: Locale): Promise<void> {
+/** If the language cannot load for want of a network, the choice is kept for the next visit. */
+export function chooseLocale(locale: Locale | undefined): void {
   chosenLocale.set(locale);
-  return activate(locale);
+  startLocale().catch(() => undefined);
 }

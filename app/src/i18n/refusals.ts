@@ -16,6 +16,7 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   owner_not_listed: msg`This email may not create a business here. Ask whoever runs this server to add it.`,
 
   venue_not_found: msg`This code isn’t in use. Ask the staff for the current one.`,
+  venue_gone: msg`This link is incomplete, or the venue is no longer here.`,
   queue_closed: msg`The queue is closed right now.`,
   queue_paused: msg`Not accepting joins right now. This page updates when that changes.`,
   queue_full: msg`The line is full. Try again in a little while.`,
@@ -26,6 +27,12 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   note_too_long: msg`The note must be 140 characters or fewer.`,
   line_not_found: msg`That line no longer exists.`,
   counter_not_found: msg`That counter no longer exists.`,
+
+  not_a_queue_code: msg`This code isn't a queue code.`,
+  no_code_in_picture: msg`No code was found in that picture. Try one that is sharper or closer.`,
+  not_a_picture: msg`That file can’t be read as a picture. Try a screenshot of it.`,
+  picture_too_large: msg`That picture is over 30 MB. Try a screenshot of it.`,
+  scanner_failed: msg`The picture couldn’t be checked. Check your connection, or use your phone’s own camera app.`,
 
   ticket_not_found: msg`This ticket link is incomplete or has expired.`,
   ticket_finished: msg`That ticket has already ended.`,
@@ -42,6 +49,9 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   invalid_stars: msg`Choose from 1 to 5 stars.`,
   comment_too_long: msg`The comment must be 500 characters or fewer.`,
 
+  owns_business: msg`You own a business. Delete it first, in its branch settings under Business mode.`,
+  business_has_guests: msg`Guests are still in line. Serve or remove them first.`,
+  business_name_differs: msg`That isn’t the business’s name.`,
   business_name_required: msg`Enter the business’s name.`,
   business_name_too_long: msg`The name must be 80 characters or fewer.`,
   branch_name_required: msg`Enter the branch’s name in at least one language.`,
@@ -68,6 +78,7 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   request_too_large: msg`That is too much text. Shorten it and try again.`,
   // Nothing that a person does can cause these.
   conflict: appFault,
+  handover_expired: appFault,
   invalid_input: appFault,
   invalid_locale: appFault,
   invalid_outcome: appFault,

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Locale, VenueHeading } from '../api/contract';
+import type { Locale, VenueName, Weekday } from '../api/contract';
 import { inDigitsOf } from './digits';
 import { directionOf, formatTags } from './locale';
 
@@ -11,12 +11,24 @@ export interface Format {
   /** Such as "1 h 20 min". In Arabic it is in the case that follows "about" or "since". */
   duration: (totalMinutes: number) => string;
   weekdayAndTime: (moment: string, timeZone: string) => string;
-  venueName: (venue: VenueHeading) => string;
+  /** By this device's time zone. */
+  dateAndTime: (moment: string) => string;
+  /** A time on the wall, given as "13:30", or as a bare hour. */
+  clockTime: (time: string | number) => string;
+  weekday: (weekday: Weekday) => string;
+  venueName: (venue: VenueName) => string;
 }
 
 /** Stops a name's own direction from reordering the sentence around it. */
 export function isolate(name: string): string {
   return `\u2068${name}\u2069`;
+}
+
+export const weekdays: Weekday[] = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const hourAndMinute = { hour: 'numeric', minute: '2-digit' } as const;
+
+export function venueNameIn(locale: Locale, { name_en, name_ar }: VenueName): string {
+  return (locale === 'ar' ? (name_ar ?? name_en) : (name_en ?? name_ar)) ?? '';
 }
 
 export function useFormat(): Format {
@@ -31,21 +43,29 @@ export function useFormat(): Format {
     return minutes === 0 ? hoursPart : t`${hoursPart} ${minutesPart}`;
   }
 
+  function written(moment: string | number, parts: Intl.DateTimeFormatOptions): string {
+    return inDigitsOf(locale, new Date(moment).toLocaleString(formatTags[locale], parts));
+  }
+
+  function clockTime(time: string | number): string {
+    const [hour, minute] = String(time).split(':').map(Number);
+    return written(Date.UTC(2023, 0, 1, hour, minute ?? 0), {
+      ...(minute ? hourAndMinute : { hour: 'numeric' }),
+      timeZone: 'UTC',
+    });
+  }
+
   return {
     locale,
     direction: directionOf(locale),
     digits: (value) => inDigitsOf(locale, value),
     duration,
-    weekdayAndTime: (moment, timeZone) =>
-      inDigitsOf(
-        locale,
-        new Date(moment).toLocaleString(formatTags[locale], {
-          weekday: 'long',
-          hour: 'numeric',
-          minute: '2-digit',
-          timeZone,
-        }),
-      ),
-    venueName: ({ name_en, name_ar }) => (locale === 'ar' ? (name_ar ?? name_en) : (name_en ?? name_ar)) ?? '',
+    weekdayAndTime: (moment, timeZone) => written(moment, { weekday: 'long', ...hourAndMinute, timeZone }),
+    dateAndTime: (moment) => written(moment, { year: 'numeric', month: 'short', day: 'numeric', ...hourAndMinute }),
+    clockTime,
+    // 2023 began on a Sunday.
+    weekday: (weekday) =>
+      written(Date.UTC(2023, 0, 1 + weekdays.indexOf(weekday)), { weekday: 'long', timeZone: 'UTC' }),
+    venueName: (venue) => venueNameIn(locale, venue),
   };
 }

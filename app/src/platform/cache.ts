@@ -4,6 +4,8 @@ const mmkv = createMMKV({ id: 'virtual-queue' });
 /** What a full device could not store, so that a guest can still join. */
 const unstored = new Map<string, string>();
 
+const watchers = new Set<() => void>();
+
 /** Text by key. supabase-js keeps its session here. */
 export const textStore = {
   getItem: (key: string): string | null => unstored.get(key) ?? mmkv.getString(key) ?? null,
@@ -15,7 +17,7 @@ export const textStore = {
       unstored.set(key, value);
     }
   },
-  removeItem(key: string): void {
+  removeItem: (key: string): void => {
     mmkv.remove(key);
     unstored.delete(key);
   },
@@ -26,10 +28,30 @@ export interface Cached<Value> {
   set: (value: Value | undefined) => void;
 }
 
-/** One typed value, kept on this device. */
+/** One typed value, kept on this device. `get` gives the same object until the value changes. */
 export function cached<Value>(key: string): Cached<Value> {
+  let last: { text: string | null; value?: Value } = { text: null };
   return {
-    get: () => (JSON.parse(textStore.getItem(key) ?? 'null') as Value | null) ?? undefined,
-    set: (value) => (value === undefined ? textStore.removeItem(key) : textStore.setItem(key, JSON.stringify(value))),
+    get() {
+      const text = textStore.getItem(key);
+      if (text !== last.text) last = { text, value: text === null ? undefined : (JSON.parse(text) as Value) };
+      return last.value;
+    },
+    set(value) {
+      if (value === undefined) textStore.removeItem(key);
+      else textStore.setItem(key, JSON.stringify(value));
+      watchers.forEach((watcher) => watcher());
+    },
   };
+}
+
+/** Fires when any cached value is set. Returns the stop. */
+export function onCacheChange(watcher: () => void): () => void {
+  watchers.add(watcher);
+  return () => void watchers.delete(watcher);
+}
+
+export function clearCacheExcept(...kept: string[]): void {
+  [...mmkv.getAllKeys(), ...unstored.keys()].filter((key) => !kept.includes(key)).forEach(textStore.removeItem);
+  watchers.forEach((watcher) => watcher());
 }

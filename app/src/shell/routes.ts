@@ -4,12 +4,20 @@ import { serverOrigin } from '../platform/server-origin';
 
 export type Routes = {
   Home: undefined;
-  Join: { joinCode: string };
+  Scanner: undefined;
+  Join: { join_code: string };
+  Venue: { branch_id: string };
+  RemoteJoin: { branch_id: string };
   Ticket: { secret: string };
+  History: undefined;
+  Settings: undefined;
+  SignIn: undefined;
   Branches: undefined;
   Console: { branchId: string };
   BranchSettings: { branchId: string };
 };
+
+export const businessRoutes: string[] = ['Branches', 'Console', 'BranchSettings'] satisfies (keyof Routes)[];
 
 /** The navigator has no notion of a `#`, so a ticket's secret is moved in and out of the path. */
 export function linking(): LinkingOptions<Routes> {
@@ -19,14 +27,22 @@ export function linking(): LinkingOptions<Routes> {
       initialRouteName: 'Home',
       screens: {
         Home: '',
-        Join: 'j/:joinCode',
+        Scanner: 'scan',
+        Join: 'j/:join_code',
+        Venue: 'v/:branch_id',
+        RemoteJoin: 'v/:branch_id/join',
         Ticket: 't/:secret',
+        History: 'history',
+        Settings: 'settings',
+        SignIn: 'sign-in',
         Branches: 'business',
         Console: 'business/:branchId',
         BranchSettings: 'business/:branchId/settings',
       },
     },
-    getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?t\/?#/, '/t/'), config),
+    // Messaging apps add a query to the links that they pass on.
+    getStateFromPath: (path, config) =>
+      getStateFromPath(path.replace(/\?[^#]*/, '').replace(/^\/?t\/?#/, '/t/'), config),
     getPathFromState: (state, config) =>
       getPathFromState(state, config).replace(/^\/t\/(.*)/, (_, secret: string) => ticketPath(secret)),
   };

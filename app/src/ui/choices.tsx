@@ -10,7 +10,7 @@ import { minTarget, pressedOpacity, radius, space } from './tokens';
 const target = { flexDirection: 'row', alignItems: 'center', minHeight: minTarget } as const;
 
 /** In a browser these controls answer to Space, which Pressable gives only to buttons. */
-function choosesBy(choose: () => void): object {
+export function choosesBy(choose: () => void): object {
   return {
     onPress: choose,
     onKeyDown: (event: KeyboardEvent) => {
@@ -23,7 +23,7 @@ function choosesBy(choose: () => void): object {
 
 interface SegmentedProps<Value> {
   label: string;
-  options: { value: Value; label: string; icon: IconNode; tone?: Tone }[];
+  options: { value: Value; label: string; icon?: IconNode; tone?: Tone }[];
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
@@ -58,7 +58,7 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>): R
               pressed && { opacity: pressedOpacity },
             ]}
           >
-            <Icon icon={option.icon} ink={isChosen ? tone : 'muted'} size={18} />
+            {option.icon && <Icon icon={option.icon} ink={isChosen ? tone : 'muted'} size={18} />}
             <Text variant="label" ink={isChosen ? tone : 'muted'}>
               {option.label}
             </Text>

@@ -18,18 +18,20 @@ interface Props {
   icon: IconNode;
   ink?: Ink;
   size?: number;
+  filled?: boolean;
 }
 
 /** Decoration: the words beside it carry the meaning. */
-export function Icon({ icon, ink = 'ink', size = 20 }: Props): ReactElement {
+export function Icon({ icon, ink = 'ink', size = 20, filled }: Props): ReactElement {
+  const colour = usePalette()[ink];
   return (
     <Svg
       aria-hidden
       width={size}
       height={size}
       viewBox="0 0 24 24"
-      fill="none"
-      stroke={usePalette()[ink]}
+      fill={filled ? colour : 'none'}
+      stroke={colour}
       strokeWidth={2}
       strokeLinecap="round"
       strokeLinejoin="round"

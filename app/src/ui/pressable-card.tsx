@@ -6,9 +6,12 @@ import { Icon } from './icon';
 import { Card, Column, Row } from './stack';
 import { pressedOpacity, radius } from './tokens';
 
+export function OnwardIcon(): ReactElement {
+  return <Icon icon={useFormat().direction === 'rtl' ? ChevronLeft : ChevronRight} ink="muted" />;
+}
+
 /** A card that opens another screen. */
 export function PressableCard({ onPress, children }: { onPress: () => void; children: ReactNode }): ReactElement {
-  const onward = useFormat().direction === 'rtl' ? ChevronLeft : ChevronRight;
   return (
     <Pressable
       role="button"
@@ -20,7 +23,7 @@ export function PressableCard({ onPress, children }: { onPress: () => void; chil
           <Column fill gap="sm">
             {children}
           </Column>
-          <Icon icon={onward} ink="muted" />
+          <OnwardIcon />
         </Row>
       </Card>
     </Pressable>

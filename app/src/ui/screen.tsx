@@ -14,12 +14,14 @@ interface Props {
   wide?: boolean;
   /** For content that has lists of its own to scroll. */
   fixed?: boolean;
+  /** Scrolls back to the top when this changes. */
+  scrollKey?: string;
   /** Stays in place at the bottom, under the thumb. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, tabTitle, actions, wide, fixed, footer, children }: Props): ReactElement {
+export function Screen({ title, tabTitle, actions, wide, fixed, scrollKey, footer, children }: Props): ReactElement {
   const { ground, isDark } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   useScreenFrame(tabTitle ?? title ?? 'Virtual Queue', ground, isDark);
@@ -38,6 +40,7 @@ export function Screen({ title, tabTitle, actions, wide, fixed, footer, children
             <View style={[padded, { flex: 1 }]}>{children}</View>
           ) : (
             <ScrollView
+              key={scrollKey}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[padded, { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.lg }]}
             >

@@ -1,29 +1,44 @@
 import { useLingui } from '@lingui/react/macro';
 import { ArrowLeft, ArrowRight, Languages } from 'lucide';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { chooseLocale } from '../i18n/locale';
+import { Pressable, View } from 'react-native';
+import { chooseLocale, languageNames } from '../i18n/locale';
 import { useFormat } from '../i18n/use-format';
 import { Button } from './button';
 import { Logo } from './logo';
 import { Row } from './stack';
 import { Text } from './text';
-import { space } from './tokens';
+import { minTarget, pressedOpacity, space } from './tokens';
 
 /** Set by the navigator on screens that have another beneath them. */
 export const GoBackContext = createContext<(() => void) | undefined>(undefined);
 
+/** Set on the guest pages, which have no screen beneath them. */
+export const GoHomeContext = createContext<(() => void) | undefined>(undefined);
+
+function Mark(): ReactElement {
+  const { t } = useLingui();
+  const goHome = useContext(GoHomeContext);
+  const target = { width: minTarget, height: minTarget, alignItems: 'center', justifyContent: 'center' } as const;
+  const logo = <Logo size={28} />;
+
+  if (!goHome) return <View style={target}>{logo}</View>;
+  return (
+    <Pressable
+      role="link"
+      aria-label={t`Home`}
+      onPress={goHome}
+      style={({ pressed }) => [target, pressed && { opacity: pressedOpacity }]}
+    >
+      {logo}
+    </Pressable>
+  );
+}
+
 function LanguageSwitch(): ReactElement {
   const other = useFormat().locale === 'en' ? 'ar' : 'en';
-  const label = { ar: 'العربية', en: 'English' }[other];
-  // Offline, the other language cannot load. The choice is kept for the next visit.
-  return (
-    <Button
-      kind="quiet"
-      icon={Languages}
-      label={label}
-      onPress={() => void chooseLocale(other).catch(() => undefined)}
-    />
-  );
+  const label = languageNames[other];
+  return <Button kind="quiet" icon={Languages} label={label} onPress={() => chooseLocale(other)} />;
 }
 
 export function TopBar({ title, actions }: { title?: string; actions?: ReactNode }): ReactElement {
@@ -32,8 +47,8 @@ export function TopBar({ title, actions }: { title?: string; actions?: ReactNode
   const backIcon = useFormat().direction === 'rtl' ? ArrowRight : ArrowLeft;
 
   return (
-    <Row role="banner" style={{ minHeight: 56, paddingStart: goBack ? space.xs : space.lg, paddingEnd: space.xs }}>
-      {goBack ? <Button kind="quiet" iconOnly icon={backIcon} label={t`Back`} onPress={goBack} /> : <Logo size={28} />}
+    <Row role="banner" style={{ minHeight: 56, gap: 0, paddingHorizontal: space.xs + 2 }}>
+      {goBack ? <Button kind="quiet" iconOnly icon={backIcon} label={t`Back`} onPress={goBack} /> : <Mark />}
       <Text
         variant={title ? 'heading' : 'label'}
         ink={title ? 'ink' : 'muted'}

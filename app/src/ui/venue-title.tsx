@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { VenueHeading } from '../api/contract';
+import type { VenueName } from '../api/contract';
 import { useFormat } from '../i18n/use-format';
 import { Text } from './text';
 
 interface Props {
-  venue: VenueHeading;
+  venue: VenueName;
   headingLevel: 1 | 2;
   centred?: boolean;
 }

@@ -6,6 +6,8 @@ import { authRoutes } from '../auth/routes.ts';
 import type { Database } from '../database/database.ts';
 import type { Rpcs } from '../rpc/catalog.ts';
 import { rpcRoutes } from '../rpc/routes.ts';
+import type { Settings } from '../settings.ts';
+import { appLinkRoutes } from './app-links.ts';
 import { pageRoutes } from './pages.ts';
 
 export interface Services {
@@ -14,10 +16,12 @@ export interface Services {
   rpcs: Rpcs;
   mailer: Mailer;
   publicUrl: string;
+  settings: Settings;
 }
 
 export function createApp(services: Services): Hono {
-  const { database, keys, mailer, publicUrl } = services;
+  const { database, keys, mailer, publicUrl, settings } = services;
+  const radar = settings.radarKey ? { url: settings.radarUrl, key: settings.radarKey } : undefined;
   const app = new Hono();
 
   // Callers prove themselves by token, never by cookie, so any origin may ask.
@@ -39,6 +43,7 @@ export function createApp(services: Services): Hono {
       supabaseKey: keys.publishableKey,
       publicUrl,
       signInCodes: mailer.delivery,
+      radar,
     };
     return c.json(config, 200, { 'Cache-Control': 'no-cache' });
   });
@@ -50,5 +55,6 @@ export function createApp(services: Services): Hono {
     ),
   );
 
-  return app.route('/', pageRoutes(publicUrl));
+  app.route('/.well-known', appLinkRoutes(settings));
+  return app.route('/', pageRoutes(publicUrl, radar?.url));
 }

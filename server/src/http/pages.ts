@@ -7,7 +7,7 @@ import { webBuildFolder } from '../paths.ts';
 /** react-native-web fills an empty style element through the CSS object model. This is that element's hash. */
 const emptyStyleElement = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 
-const guestPages = ['/j/:code', '/j/:code/', '/t', '/t/'];
+const guestPage = /^\/([jv]\/|t\/?$)/;
 
 function fromBuild(cacheControl: string, path?: string): MiddlewareHandler {
   const files = serveStatic({ root: webBuildFolder, path, precompressed: true });
@@ -22,18 +22,20 @@ function fromBuild(cacheControl: string, path?: string): MiddlewareHandler {
   };
 }
 
-export function pageRoutes(publicUrl: string): Hono {
+export function pageRoutes(publicUrl: string, mapOrigin?: string): Hono {
   const pages = new Hono();
 
   pages.use(
     secureHeaders({
       contentSecurityPolicy: {
         defaultSrc: ["'none'"],
-        scriptSrc: ["'self'"],
+        // The app's scanner decodes in WebAssembly.
+        scriptSrc: [(c) => (guestPage.test(c.req.path) ? "'self'" : "'self' 'wasm-unsafe-eval'")],
+        workerSrc: ["'self'"],
         styleSrc: ["'self'", emptyStyleElement],
         imgSrc: ["'self'"],
         // Safari before 15.4 does not count a WebSocket as 'self'.
-        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), ...(mapOrigin ? [mapOrigin] : [])],
         baseUri: ["'none'"],
         formAction: ["'none'"],
         frameAncestors: ["'none'"],
@@ -50,7 +52,8 @@ export function pageRoutes(publicUrl: string): Hono {
   pages.get('/assets/*', fromBuild('public, max-age=31536000, immutable'), (c) => c.text('Not found', 404));
 
   pages.use(etag());
-  pages.on('GET', guestPages, fromBuild('no-cache', 'guest.html'));
+  const lightPage = fromBuild('no-cache', 'guest.html');
+  pages.get('*', (c, next) => (guestPage.test(c.req.path) ? lightPage(c, next) : next()));
   pages.get('/:path{[^.]*}', fromBuild('no-cache', 'index.html'));
   pages.get('*', fromBuild('no-cache'));
   return pages;

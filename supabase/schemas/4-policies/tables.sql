@@ -43,6 +43,7 @@ create policy "Owners see what was done to their tickets" on public.ticket_event
 for select to authenticated
 using (private.role_at((select t.branch_id from public.tickets t where t.id = ticket_id)) = 'owner');
 
-grant select on public.feedback to authenticated;
+-- Not the author.
+grant select (id, ticket_id, branch_id, stars, comment, created_at) on public.feedback to authenticated;
 create policy "Holders and owners see feedback" on public.feedback
 for select to authenticated using (private.holds(ticket_id) or private.role_at(branch_id) = 'owner');

@@ -8,7 +8,7 @@ declare
   ticket public.tickets;
 begin
   select * into ticket from public.tickets t where t.secret = secret;
-  if not found or ticket.closed_at < private.now() - interval '48 hours' then
+  if not found or not private.is_recent(ticket) then
     raise 'ticket_not_found';
   end if;
 

@@ -9,19 +9,19 @@ begin
   if private.is_new_request(request_id, 'submit_feedback', ticket_id) then
     if ticket.state <> 'served' or ticket.replaced_by is not null then
       raise 'ticket_not_served';
-    elsif ticket.closed_at < private.now() - interval '48 hours' then
+    elsif not private.is_recent(ticket) then
       raise 'feedback_too_late';
     end if;
 
-    insert into public.feedback (ticket_id, branch_id, stars, comment, created_at) values (
-      ticket_id, ticket.branch_id, private.parse_number(stars, 1, 5, 'invalid_stars'),
+    insert into public.feedback (ticket_id, branch_id, author_id, stars, comment, created_at) values (
+      ticket_id, ticket.branch_id, auth.uid(), private.parse_number(stars, 1, 5, 'invalid_stars'),
       private.parse_text(comment, 500, 'comment_too_long'), private.now()
     ) on conflict do nothing;
     if not found then
       raise 'feedback_already_given';
     end if;
   end if;
-  return (select to_jsonb(f) from public.feedback f where f.ticket_id = ticket_id);
+  return (select to_jsonb(f) - 'author_id' from public.feedback f where f.ticket_id = ticket_id);
 end $$;
 
 grant execute on function public.submit_feedback to authenticated;

@@ -10,6 +10,9 @@ export async function newScene() {
   for (const ticket of [served, called, waiting]) await holder.rpc('open_ticket', { secret: ticket.secret });
   const removed = await venue.close(await venue.walkIn(), 'removed');
 
+  const { token } = await (await newGuest()).rpc('start_handover');
+  const { business_id } = await venue.owner.rpc('create_business', { name: 'Idle' });
+
   const { here } = venue;
   const goodArguments = {
     add_walk_in: { ...here, display_name: 'Lina', party_size: 2 },
@@ -19,14 +22,19 @@ export async function newScene() {
     call_ticket: { ticket_id: waiting.id },
     close_ticket: { ticket_id: called.id, outcome: 'served' },
     create_business: { name: 'Second', branch: { name_en: 'Main', timezone: 'Asia/Riyadh' } },
+    delete_account: {},
+    delete_business: { business_id },
+    finish_handover: { token },
     get_console: here,
     get_ticket: { ticket_id: waiting.id },
     get_venue: here,
+    get_venue_trends: here,
     invite_staff: { ...here, email: 'clerk@example.com', role: 'staff' },
     join_queue: { join_code: venue.branch.join_code, display_name: 'Lina', party_size: 2, note: 'Window' },
     join_remotely: { ...here, display_name: 'Lina', party_size: 2 },
     leave_queue: { ticket_id: waiting.id },
     list_branches: {},
+    list_history: {},
     list_tickets: {},
     mark_arrived: { ticket_id: called.id },
     open_ticket: { secret: waiting.secret },
@@ -34,12 +42,21 @@ export async function newScene() {
     remove_staff: { ...here, user_id: otherStaff.id },
     set_queue_state: { ...here, state: 'paused' },
     skip_ticket: { ticket_id: called.id },
+    start_handover: {},
     submit_feedback: { ticket_id: served.id, stars: 4, comment: 'Quick' },
     update_branch: { ...here, changes: { grace_minutes: 3 } },
     update_ticket: { ticket_id: waiting.id, changes: { on_my_way: true } },
   };
 
-  const forHolders = ['leave_queue', 'list_tickets', 'register_device', 'submit_feedback', 'update_ticket'];
+  const forHolders = [
+    'delete_account',
+    'start_handover',
+    'leave_queue',
+    'list_tickets',
+    'register_device',
+    'submit_feedback',
+    'update_ticket',
+  ];
   const rightfulCaller = (name) => (forHolders.includes(name) ? holder : venue.owner);
   return { venue, staff, holder, served, called, waiting, goodArguments, rightfulCaller };
 }

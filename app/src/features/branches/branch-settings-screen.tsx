@@ -9,16 +9,18 @@ import { Screen } from '../../ui/screen';
 import { Column } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
 import { BranchSettingsForm } from './branch-settings-form';
+import { DeleteBusiness } from './delete-business';
 import { JoinCodeCard } from './join-code-card';
 import { useBranches } from './use-branches';
 
 interface Props {
   branchId: string;
   onConsole: () => void;
+  onDeleted: () => void;
 }
 
 /** Staff see the code. Owners have the settings too. */
-export function BranchSettingsScreen({ branchId, onConsole }: Props): ReactElement {
+export function BranchSettingsScreen({ branchId, onConsole, onDeleted }: Props): ReactElement {
   const { t } = useLingui();
   const { data: config } = useConfig();
   const { data: branches, error, refetch, isFetching } = useBranches();
@@ -46,7 +48,10 @@ export function BranchSettingsScreen({ branchId, onConsole }: Props): ReactEleme
         <Column gap="lg" fill={sideBySide}>
           <JoinCodeCard branch={branch} publicUrl={config.publicUrl} />
         </Column>
-        <Column fill={sideBySide}>{branch.role === 'owner' && <BranchSettingsForm branch={branch} />}</Column>
+        <Column gap="xxl" fill={sideBySide}>
+          {branch.role === 'owner' && <BranchSettingsForm branch={branch} />}
+          {branch.owns_business && <DeleteBusiness branch={branch} onDeleted={onDeleted} />}
+        </Column>
       </Column>
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { CalendarClock, Copy, Infinity as Always } from 'lucide';
 import { type ReactElement, useState } from 'react';
-import type { Hours, Weekday } from '../../api/contract';
+import type { Hours } from '../../api/contract';
 import { inDigitsOf } from '../../i18n/digits';
-import { formatTags } from '../../i18n/locale';
-import { useFormat } from '../../i18n/use-format';
+import { useFormat, weekdays } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { Checkbox, Segmented } from '../../ui/choices';
 import { FieldError, Input } from '../../ui/field';
@@ -12,7 +11,6 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import type { FieldBinding } from '../../ui/use-request-form';
 
-const weekdays: Weekday[] = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const usualDay = ['09:00', '17:00'];
 
 function everyDay(times: string[]): Hours {
@@ -89,7 +87,7 @@ function DayHours({ day, times, error, onChange }: DayProps): ReactElement {
 
 export function HoursField({ value: hours, onChangeText: onChange, error }: FieldBinding<Hours>): ReactElement {
   const { t } = useLingui();
-  const { locale } = useFormat();
+  const { weekday: dayName } = useFormat();
   const [chosenMode, setMode] = useState<string>();
   const mode =
     chosenMode ?? (weekdays.every((day) => String(hours[day]) === String(alwaysOpen[day])) ? 'always' : 'set');
@@ -100,9 +98,6 @@ export function HoursField({ value: hours, onChangeText: onChange, error }: Fiel
     openDays.find((weekday) => hours[weekday]?.some((time) => Number.isNaN(clockValue(time)))) ?? openDays[0];
   const firstTimes = hours[openDays[0] ?? 'sun'] ?? [];
 
-  // 1 January 2023 was a Sunday.
-  const dayName = (weekday: Weekday): string =>
-    new Date(2023, 0, 1 + weekdays.indexOf(weekday)).toLocaleDateString(formatTags[locale], { weekday: 'long' });
   const day = dayName(openDays[0] ?? 'sun');
 
   function changeMode(next: string): void {

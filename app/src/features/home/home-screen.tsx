@@ -1,58 +1,94 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useFocusEffect } from '@react-navigation/native';
-import { ScanLine, Store } from 'lucide';
-import { type ReactElement, useCallback, useState } from 'react';
-import { heldTickets } from '../../api/held-tickets';
-import { recheckTicket } from '../../api/recheck-ticket';
+import { History, ScanLine, Settings, Store, WifiOff } from 'lucide';
+import type { ReactElement } from 'react';
+import { held, type HeldTicket } from '../../api/held-tickets';
+import { recent, type RecentVenue } from '../../api/recent-venues';
 import { useFormat } from '../../i18n/use-format';
+import { StatusBadge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { List, ListRow, Section } from '../../ui/list';
 import { Message } from '../../ui/message';
-import { PressableCard } from '../../ui/pressable-card';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useStaleness } from '../../ui/stale-notice';
 import { Text } from '../../ui/text';
+import { useCached } from '../../ui/use-cached';
+import { ThanksForRating } from '../rate/thanks';
+import { TicketCard } from './ticket-card';
+import { useFreshHome } from './use-fresh-home';
 
 interface Props {
   onTicket: (secret: string) => void;
+  onVenue: (branchId: string) => void;
+  onScan: () => void;
+  onHistory: () => void;
+  onSettings: () => void;
   onBusinessMode: () => void;
 }
 
-export function HomeScreen({ onTicket, onBusinessMode }: Props): ReactElement {
-  const { t } = useLingui();
-  const { digits, venueName } = useFormat();
-  const [held, setHeld] = useState(heldTickets);
-  useFocusEffect(
-    useCallback(() => {
-      setHeld(heldTickets());
-      void Promise.all(heldTickets().map(recheckTicket)).then(() => setHeld(heldTickets()));
-    }, []),
-  );
+function urgency({ ticket }: HeldTicket): number {
+  return ['waiting', 'called'].indexOf(ticket.state);
+}
 
-  const footer = (
-    <>
-      <Text ink="muted" centred>{t`Do you run a queue?`}</Text>
-      <Button large kind="secondary" icon={Store} label={t`Business mode`} onPress={onBusinessMode} />
-    </>
-  );
+function VenueRow({ venue, updatedAt, onPress }: RecentVenue & { onPress: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { waiting, status, join_refusal } = venue;
+  const staleness = useStaleness(updatedAt, false);
+  const length = join_refusal
+    ? t`Not accepting joins`
+    : t`${plural(waiting, { 0: 'Nobody waiting', other: '# waiting' })}`;
 
   return (
-    <Screen footer={footer}>
-      {held.length === 0 ? (
-        <Message icon={ScanLine} title={t`Wait anywhere`} detail={t`Scan a venue's code to join its line.`} />
+    <ListRow
+      label={useFormat().venueName(venue)}
+      detail={staleness ?? (status === 'closed' ? undefined : length)}
+      onPress={onPress}
+    >
+      <StatusBadge status={status} />
+    </ListRow>
+  );
+}
+
+export function HomeScreen({ onTicket, onVenue, onScan, onHistory, onSettings, onBusinessMode }: Props): ReactElement {
+  const { t } = useLingui();
+  const tickets = [...(useCached(held) ?? [])].sort((one, other) => urgency(other) - urgency(one));
+  const venues = useCached(recent) ?? [];
+  const offline = useFreshHome();
+  const isEmpty = tickets.length + venues.length === 0;
+
+  return (
+    <Screen
+      actions={<Button kind="quiet" iconOnly icon={Settings} label={t`Settings`} onPress={onSettings} />}
+      footer={<Button large icon={ScanLine} label={t`Scan code`} onPress={onScan} />}
+    >
+      <ThanksForRating />
+      {isEmpty ? (
+        <>
+          <Message icon={ScanLine} title={t`Wait anywhere`} detail={t`Scan a venue's code to join its line.`} />
+          <Button kind="quiet" icon={Store} label={t`Business mode`} onPress={onBusinessMode} />
+        </>
       ) : (
-        <Text variant="title" headingLevel={1}>{t`Your tickets`}</Text>
+        <Text variant="title" headingLevel={1}>
+          {tickets.length > 0 ? t`Your tickets` : t`Where to next?`}
+        </Text>
       )}
-      {held.map(({ secret, ticket }) => {
-        const number = digits(ticket.number);
-        return (
-          <PressableCard key={secret} onPress={() => onTicket(secret)}>
-            <Text variant="label" ink="muted">
-              {venueName(ticket.venue)}
-            </Text>
-            <Text variant="title">{t`Number ${number}`}</Text>
-            {ticket.state === 'no_show' && <Text ink="warning">{t`You missed your turn`}</Text>}
-          </PressableCard>
-        );
-      })}
+      {tickets.map(({ secret }) => (
+        <TicketCard key={secret} secret={secret} onPress={() => onTicket(secret)} />
+      ))}
+      {offline && tickets.length === 0 && !isEmpty && <Notice tone="warning" icon={WifiOff}>{t`No connection`}</Notice>}
+      {venues.length > 0 && (
+        <Section
+          title={t`Recent venues`}
+          action={<Button kind="quiet" icon={History} label={t`History`} onPress={onHistory} />}
+        >
+          <List>
+            {venues.map((entry) => (
+              <VenueRow key={entry.venue.id} {...entry} onPress={() => onVenue(entry.venue.id)} />
+            ))}
+          </List>
+        </Section>
+      )}
     </Screen>
   );
 }

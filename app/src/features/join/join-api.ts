@@ -1,32 +1,37 @@
 // All that Join needs a session or a socket for. The guest pages load it after the form is drawn.
-import { hasStoredSession } from '../../api/client';
-import type { RpcArgs, Ticket, Venue } from '../../api/contract';
-import { fetchVenue } from '../../api/fetch-venue';
-import { heldTickets, rememberTicket } from '../../api/held-tickets';
+import { findTickets } from '../../api/account';
+import type { RpcArgs, Venue } from '../../api/contract';
+import { activeTicketAt, forgetTicket, heldTickets, rememberTicket } from '../../api/held-tickets';
 import { channel, keepFresh } from '../../api/keep-fresh';
-import { recheckTicket } from '../../api/recheck-ticket';
-import { guestRpc, rpc } from '../../api/rpc';
+import type { VenueKey } from '../../api/links';
+import { publicRpc } from '../../api/public-rpc';
+import { codeOf } from '../../api/refusal';
+import { guestRpc } from '../../api/rpc';
 
 /** Resolves with the ticket's secret. */
-export async function joinQueue(args: RpcArgs<'join_queue'>): Promise<string> {
-  const ticket = await guestRpc('join_queue', args);
+export async function joinQueue(venue: VenueKey, party: Omit<RpcArgs<'join_queue'>, 'join_code'>): Promise<string> {
+  const ticket = await (venue.join_code === undefined
+    ? guestRpc('join_remotely', { ...party, branch_id: venue.branch_id })
+    : guestRpc('join_queue', { ...party, join_code: venue.join_code }));
   const secret = ticket.secret ?? '';
   rememberTicket(secret, ticket);
   return secret;
 }
 
-/** The secret of this device's active ticket at a branch. A join whose reply was lost is known only to the server. */
-export async function findActiveTicket(branchId: string): Promise<string | undefined> {
-  const isHere = ({ branch_id }: Ticket): boolean => branch_id === branchId;
-  const remembered = await Promise.all(
-    heldTickets()
-      .filter(({ ticket }) => isHere(ticket))
-      .map(recheckTicket),
+/** When the server cannot say, a remembered ticket is taken to stand. */
+function recheckTicket(secret: string): Promise<void> {
+  return guestRpc('open_ticket', { secret }).then(
+    (ticket) => rememberTicket(secret, ticket),
+    (error: unknown) => (codeOf(error) === 'ticket_not_found' ? forgetTicket(secret) : undefined),
   );
-  const active =
-    remembered.find((ticket) => ticket?.closed_at === null) ??
-    (hasStoredSession() ? (await rpc('list_tickets', {})).find(isHere) : undefined);
-  return active?.secret ?? undefined;
+}
+
+/** The secret of this device's active ticket at a branch. */
+export async function findActiveTicket(branchId: string): Promise<string | undefined> {
+  const remembered = heldTickets().filter(({ ticket }) => ticket.branch_id === branchId);
+  await Promise.all(remembered.map(({ secret }) => recheckTicket(secret)));
+  if (!activeTicketAt(branchId)) await findTickets();
+  return activeTicketAt(branchId)?.secret;
 }
 
 interface VenueListener {
@@ -35,10 +40,10 @@ interface VenueListener {
 }
 
 /** Returns the stop. */
-export function watchVenue(joinCode: string, branchId: string, { onVenue, onFailure }: VenueListener): () => void {
+export function watchVenue(key: VenueKey, branchId: string, { onVenue, onFailure }: VenueListener): () => void {
   return keepFresh({
     subscriptions: [channel('venue', branchId, ({ venue }) => onVenue(venue))],
-    read: () => fetchVenue(joinCode),
+    read: () => publicRpc('get_venue', key),
     onRead: onVenue,
     onFailure,
   }).stop;

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import type { VenueKey } from '../../api/links';
 import { useFormat } from '../../i18n/use-format';
 import { cached } from '../../platform/cache';
 import { Button } from '../../ui/button';
@@ -8,20 +9,20 @@ import { RefusalNotice } from '../../ui/notice';
 import { checkPartySize, PartySizeField } from '../../ui/party-size-field';
 import { Column } from '../../ui/stack';
 import { useRequestForm } from '../../ui/use-request-form';
-import type { LoadJoinApi } from './use-venue';
+import type { LoadJoinApi } from '../venue/use-venue';
 
 const blank = { display_name: '', party_size: '1', note: '' };
 /** What has been typed outlives a reload, until it is sent. */
 const draft = cached<typeof blank>('join-draft');
 
 interface Props {
-  joinCode: string;
+  venueKey: VenueKey;
   loadApi: LoadJoinApi;
   disabled: boolean;
   onTicket: (secret: string) => void;
 }
 
-export function JoinForm({ joinCode, loadApi, disabled, onTicket }: Props): ReactElement {
+export function JoinForm({ venueKey, loadApi, disabled, onTicket }: Props): ReactElement {
   const { t } = useLingui();
   const { locale } = useFormat();
 
@@ -36,7 +37,7 @@ export function JoinForm({ joinCode, loadApi, disabled, onTicket }: Props): Reac
       note_too_long: 'note',
     },
     send: async (values, request_id) => {
-      const secret = await (await loadApi()).joinQueue({ ...values, join_code: joinCode, locale, request_id });
+      const secret = await (await loadApi()).joinQueue(venueKey, { ...values, locale, request_id });
       draft.set(undefined);
       onTicket(secret);
     },

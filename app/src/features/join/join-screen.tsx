@@ -1,42 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
-import { Clock } from 'lucide';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Store } from 'lucide';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { Venue } from '../../api/contract';
-import { heldTickets } from '../../api/held-tickets';
-import { isConnectionProblem } from '../../api/refusal';
-import { useRefusalSentence } from '../../i18n/refusals';
+import { activeTicketAt } from '../../api/held-tickets';
+import type { VenueKey } from '../../api/links';
+import { recentVenue } from '../../api/recent-venues';
 import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
 import { Failed, Loading } from '../../ui/message';
-import { Notice, RefusalNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StaleNotice } from '../../ui/stale-notice';
+import { useVenue, type VenueSource } from '../venue/use-venue';
+import { joinRefusal, VenueSummary, WhyNotNow } from '../venue/venue-summary';
 import { JoinForm } from './join-form';
-import { type LoadJoinApi, useVenue } from './use-venue';
-import { VenueSummary } from './venue-summary';
 
-interface Props {
-  joinCode: string;
-  firstRead?: Promise<Venue>;
-  loadApi: LoadJoinApi;
+interface Props extends VenueSource {
   onTicket: (secret: string) => void;
-}
-
-function WhyNotNow({ venue }: { venue: Venue }): ReactNode {
-  const { t } = useLingui();
-  const { weekdayAndTime } = useFormat();
-  const sentence = useRefusalSentence();
-  if (!venue.join_refusal) return null;
-
-  const opening = venue.opens_at && weekdayAndTime(venue.opens_at, venue.timezone);
-  return (
-    <Notice tone="warning" icon={Clock}>
-      {opening ? t`The queue is closed. It opens ${opening}.` : sentence(venue.join_refusal)}
-    </Notice>
-  );
+  onVenue: (branchId: string) => void;
 }
 
 /** Scanning again opens the ticket that this device already holds here. True while that looks likely. */
 function useHeldTicket(branchId: string, { loadApi, onTicket }: Props): boolean {
-  const [isLikely, setLikely] = useState(() => heldTickets().some(({ ticket }) => ticket.branch_id === branchId));
+  const [isLikely, setLikely] = useState(() => activeTicketAt(branchId) !== undefined);
   const open = useRef(onTicket);
 
   useEffect(() => {
@@ -51,27 +36,37 @@ function useHeldTicket(branchId: string, { loadApi, onTicket }: Props): boolean 
   return isLikely;
 }
 
-function JoinAtVenue({ venue, problem, ...props }: Props & { venue: Venue; problem?: string }): ReactElement {
+/** A guest who scanned a short while ago is still at the venue, and has as long as they need to type. */
+function wayIn(key: VenueKey): VenueKey {
+  const scan = recentVenue(key)?.scan;
+  return scan && key.branch_id ? { join_code: scan.joinCode } : key;
+}
+
+function JoinAtVenue({ venue, offline, ...props }: Props & { venue: Venue; offline: boolean }): ReactElement {
+  const { t } = useLingui();
+  const [key] = useState(() => wayIn(props.venueKey));
+  const refusal = joinRefusal(venue, key.join_code !== undefined);
+
   if (useHeldTicket(venue.id, props)) return <Loading />;
   return (
     <>
-      <VenueSummary venue={venue} />
-      {problem ? <RefusalNotice code={problem} /> : <WhyNotNow venue={venue} />}
-      <JoinForm {...props} disabled={Boolean(problem ?? venue.join_refusal)} />
+      <VenueSummary venue={venue} lengthLabel={t`Ahead of you`} />
+      <WhyNotNow venue={venue} refusal={refusal} />
+      <JoinForm {...props} venueKey={key} disabled={offline || refusal !== undefined} />
+      <Button kind="quiet" icon={Store} label={t`Venue details`} onPress={() => props.onVenue(venue.id)} />
     </>
   );
 }
 
 export function JoinScreen(props: Props): ReactElement {
   const { venueName } = useFormat();
-  const { venue, problem, retry } = useVenue(props.joinCode, props.loadApi, props.firstRead);
+  const { venue, updatedAt, problem, retry } = useVenue(props);
 
-  if (!venue || (problem && !isConnectionProblem(problem))) {
-    return <Screen>{problem ? <Failed code={problem} onRetry={retry} /> : <Loading />}</Screen>;
-  }
+  if (!venue) return <Screen>{problem ? <Failed code={problem} onRetry={retry} /> : <Loading />}</Screen>;
   return (
     <Screen tabTitle={venueName(venue)}>
-      <JoinAtVenue {...props} venue={venue} problem={problem} />
+      <StaleNotice updatedAt={updatedAt} offline={problem !== undefined} />
+      <JoinAtVenue {...props} venue={venue} offline={problem !== undefined} />
     </Screen>
   );
 }

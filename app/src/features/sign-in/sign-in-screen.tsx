@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { Mail, SquareTerminal } from 'lucide';
 import { type ReactElement, useState } from 'react';
-import { sendCode, signInWithCode } from '../../api/auth';
+import { signIn } from '../../api/account';
+import { sendCode } from '../../api/auth';
 import { codeOf } from '../../api/refusal';
 import { inDigitsOf } from '../../i18n/digits';
 import { isolate } from '../../i18n/use-format';
@@ -13,6 +14,8 @@ import { Screen } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useRequestForm } from '../../ui/use-request-form';
+
+export type Purpose = 'guest' | 'business';
 
 const codeLifetimeMs = 15 * 60_000;
 /** A phone may reload the page while its owner is away reading the mail. */
@@ -54,7 +57,6 @@ function EmailStep({
 
   return (
     <>
-      <Text ink="muted">{t`For owners and staff. There’s no password: you get a one-time code.`}</Text>
       <Field
         {...form.field('email')}
         label={t`Email`}
@@ -85,7 +87,7 @@ function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeSt
     defaults: { code: '' },
     check: ({ code }) => (code.trim() ? undefined : 'code_required'),
     fieldOf: { code_required: 'code', otp_expired: 'code', validation_failed: 'code' },
-    send: ({ code }) => signInWithCode(email, plain(code).replace(/[\s-]/g, '')).then(() => awaitedCode.set(undefined)),
+    send: ({ code }) => signIn(email, plain(code).replace(/[\s-]/g, '')).then(() => awaitedCode.set(undefined)),
   });
 
   function sendAgain(): void {
@@ -122,7 +124,13 @@ function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeSt
   );
 }
 
-export function SignInScreen({ codesArePrinted }: { codesArePrinted: boolean }): ReactElement {
+export function SignInScreen({
+  purpose,
+  codesArePrinted,
+}: {
+  purpose: Purpose;
+  codesArePrinted: boolean;
+}): ReactElement {
   const { t } = useLingui();
   const [step, setStep] = useState<{ email: string; isSent?: true; refusal?: string }>(() => {
     const awaited = awaitedCode.get();
@@ -139,7 +147,16 @@ export function SignInScreen({ codesArePrinted }: { codesArePrinted: boolean }):
   return (
     <Screen tabTitle={t`Sign in`}>
       <Column gap="lg" style={{ paddingTop: 24 }}>
-        <Text variant="title" headingLevel={1}>{t`Sign in to run your queue`}</Text>
+        <Text variant="title" headingLevel={1}>
+          {purpose === 'guest' ? t`Sign in to keep your visits` : t`Sign in to run your queue`}
+        </Text>
+        {!step.isSent && (
+          <Text ink="muted">
+            {purpose === 'guest'
+              ? t`Your tickets on this device come with you. There’s no password: you get a one-time code.`
+              : t`For owners and staff. There’s no password: you get a one-time code.`}
+          </Text>
+        )}
         {step.isSent ? (
           <CodeStep
             email={step.email}

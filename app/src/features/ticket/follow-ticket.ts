@@ -1,14 +1,26 @@
+import { i18n } from '@lingui/core';
 import { type EventObject, fromCallback } from 'xstate';
 import type { Broadcast, Ticket } from '../../api/contract';
+import { heldTicket, noteOnTicket } from '../../api/held-tickets';
 import { channel, keepFresh, type Subscription } from '../../api/keep-fresh';
 import { standingIn } from '../../api/line-snapshot';
-import { guestRpc } from '../../api/rpc';
+import { newRequestId } from '../../api/request-id';
+import { guestRpc, rpc } from '../../api/rpc';
+import { currentLocale } from '../../i18n/locale';
 
 export type TicketNews =
   | { type: 'read'; reply: Ticket }
   | { type: 'readFailed'; code: string }
   | { type: 'progress'; message: Broadcast<'ticket'> }
   | { type: 'snapshot'; message: Broadcast<'line'> };
+
+/** A ticket's alerts follow the last holder to switch language. Merely opening it in another one changes nothing. */
+async function tellLanguage(secret: string, { id, closed_at }: Ticket): Promise<void> {
+  const locale = currentLocale();
+  if (closed_at || (heldTicket(secret)?.locale ?? locale) === locale) return;
+  await rpc('update_ticket', { ticket_id: id, changes: { locale }, request_id: newRequestId() });
+  noteOnTicket(secret, { locale });
+}
 
 /** Reads by the link's secret, which also finds a replacement ticket and mends a lost session. */
 export const followTicket = fromCallback<EventObject, { secret: string; ticket?: Ticket }>(({ input, sendBack }) => {
@@ -37,8 +49,16 @@ export const followTicket = fromCallback<EventObject, { secret: string; ticket?:
   const { refresh, stop } = keepFresh({
     subscriptions,
     read: () => guestRpc('open_ticket', { secret }),
-    onRead: (reply) => report({ type: 'read', reply }),
+    onRead: (reply) => {
+      report({ type: 'read', reply });
+      // The next read tries again.
+      tellLanguage(secret, reply).catch(() => undefined);
+    },
     onFailure: (code) => report({ type: 'readFailed', code }),
   });
-  return stop;
+  const stopHearing = i18n.on('change', () => void refresh());
+  return () => {
+    stop();
+    stopHearing();
+  };
 });

@@ -10,15 +10,22 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import type { GuestAction } from './ticket-machine';
 
-interface Props {
-  ticket: Ticket;
+const onMyWay = { on_my_way: true };
+
+export interface Acting {
   offline: boolean;
   sending: GuestAction | undefined;
   failed: GuestAction | undefined;
   onAction: (action: GuestAction) => void;
 }
 
-export function TicketActions({ ticket, offline, sending, failed, onAction }: Props): ReactElement {
+export function TicketActions({
+  ticket,
+  offline,
+  sending,
+  failed,
+  onAction,
+}: Acting & { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
   const [confirming, setConfirming] = useState(false);
   const toldStaff = ticket.on_my_way_at !== null;
@@ -28,13 +35,25 @@ export function TicketActions({ ticket, offline, sending, failed, onAction }: Pr
     onAction('leave');
   }
 
+  /** A request whose reply was lost may have worked, and then the ticket shows it. */
+  function failure(): string | false {
+    if (!failed) return false;
+    if (failed === 'leave') return t`You’re still in line: leaving didn’t go through.`;
+    if (failed.on_my_way) return !toldStaff && t`The staff weren’t told.`;
+    return failed.alert_at_ahead !== ticket.alert_at_ahead && t`Your alert wasn’t changed.`;
+  }
+  const whatFailed = failure();
+
   return (
     <>
-      {failed === 'leave' && (
-        <Notice tone="danger" icon={CircleAlert}>{t`You’re still in line: leaving didn’t go through.`}</Notice>
-      )}
-      {failed === 'onMyWay' && !toldStaff && (
-        <Notice tone="danger" icon={CircleAlert}>{t`The staff weren’t told. Try again.`}</Notice>
+      {failed && whatFailed && (
+        <Notice
+          tone="danger"
+          icon={CircleAlert}
+          action={<Button kind="quiet" label={t`Try again`} disabled={offline} onPress={() => onAction(failed)} />}
+        >
+          {whatFailed}
+        </Notice>
       )}
       <Row wrap>
         {toldStaff ? (
@@ -49,8 +68,8 @@ export function TicketActions({ ticket, offline, sending, failed, onAction }: Pr
             label={t`I'm on my way`}
             disabled={offline}
             held={sending !== undefined}
-            busy={sending === 'onMyWay'}
-            onPress={() => onAction('onMyWay')}
+            busy={sending === onMyWay}
+            onPress={() => onAction(onMyWay)}
             style={{ flexGrow: 2 }}
           />
         )}

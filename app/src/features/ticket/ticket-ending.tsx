@@ -1,35 +1,58 @@
 import { useLingui } from '@lingui/react/macro';
-import { CircleCheck, DoorOpen, Moon, TicketX, TimerOff } from 'lucide';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import type { Ticket } from '../../api/contract';
+import { forgetTicket, mayBeBroughtBack } from '../../api/held-tickets';
 import { isolate, useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
 import { Message } from '../../ui/message';
+import { Screen } from '../../ui/screen';
+import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
+import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
+import { useOutcome } from './outcome';
 
-export function TicketEnding({ ticket }: { ticket: Ticket }): ReactElement {
+interface Props {
+  secret: string;
+  ticket: Ticket;
+  onVenue: () => void;
+  onDone: () => void;
+}
+
+export function TicketEnding({ secret, ticket, onVenue, onDone }: Props): ReactElement {
   const { t } = useLingui();
   const { digits, venueName } = useFormat();
+  const { icon, tone, headline } = useOutcome(ticket);
   const [number, venue] = [digits(ticket.number), isolate(venueName(ticket.venue))];
-  const scanAgain = t`To join again, scan the venue’s code.`;
+  const isStillNeeded = mayBeBroughtBack(ticket);
+  const isNew = useDoubleTapGuard(ticket.state);
 
-  function ending(): ComponentProps<typeof Message> {
-    if (ticket.state === 'served')
-      return { icon: CircleCheck, title: t`Thanks for your visit`, detail: t`You’ve been served.` };
-    if (ticket.state === 'left')
-      return { icon: DoorOpen, tone: 'muted', title: t`You’ve left the line`, detail: scanAgain };
-    if (ticket.state === 'no_show') {
-      const detail = t`Show this screen to the staff. They can bring you back for up to an hour.`;
-      return { icon: TimerOff, tone: 'warning', title: t`You missed your turn`, detail };
-    }
-    if (ticket.close_reason === 'day_ended')
-      return { icon: Moon, tone: 'muted', title: t`Your ticket has expired`, detail: scanAgain };
-    const detail = t`If that’s a mistake, show this screen to the staff.`;
-    return { icon: TicketX, tone: 'warning', title: t`The staff removed your ticket`, detail };
+  useEffect(() => {
+    if (!isStillNeeded) forgetTicket(secret);
+  }, [isStillNeeded, secret]);
+
+  function detail(): string {
+    if (ticket.state === 'served') return t`This visit has been rated.`;
+    if (isStillNeeded && ticket.state === 'no_show')
+      return t`Show this screen to the staff. They can bring you back for up to an hour.`;
+    if (isStillNeeded) return t`If that’s a mistake, show this screen to the staff.`;
+    return ticket.close_reason === 'day_ended'
+      ? t`The venue’s day ended before your turn came.`
+      : t`You’re welcome to join again.`;
   }
 
+  const footer = (
+    <>
+      {ticket.state !== 'served' && <Button kind="secondary" label={t`Venue details`} held={isNew} onPress={onVenue} />}
+      <Button large label={t`Done`} held={isNew} onPress={onDone} />
+    </>
+  );
+
   return (
-    <Message {...ending()}>
-      <Text variant="label" centred>{t`Number ${number} at ${venue}`}</Text>
-    </Message>
+    <Screen tabTitle={headline} footer={footer}>
+      <Message icon={icon} tone={tone} title={headline} detail={detail()}>
+        {ticket.stars !== null && <Stars stars={ticket.stars} size={28} />}
+        <Text variant="label" centred>{t`Number ${number} at ${venue}`}</Text>
+      </Message>
+    </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import { assign, fromPromise, not, raise, setup } from 'xstate';
-import type { Ticket } from '../../api/contract';
-import { forgetTicket, heldTickets, rememberTicket } from '../../api/held-tickets';
+import type { Ticket, TicketChanges } from '../../api/contract';
+import { forgetTicket, heldTicket, rememberTicket } from '../../api/held-tickets';
 import { codeOf } from '../../api/refusal';
 import { newRequestId } from '../../api/request-id';
-import { rpc } from '../../api/rpc';
+import { asHolder, rpc } from '../../api/rpc';
+import { alertIfDue } from './alert-guest';
 import { followTicket, type TicketNews } from './follow-ticket';
 import { fromCache, type KnownTicket, withProgress, withReply, withSnapshot } from './known-ticket';
 
-export type GuestAction = 'leave' | 'onMyWay';
+export type GuestAction = 'leave' | TicketChanges;
 
 interface Context {
   secret: string;
@@ -33,11 +34,12 @@ function withNews(known: KnownTicket | undefined, news: Event): KnownTicket | un
   return known && news.type === 'snapshot' ? withSnapshot(known, news.message) : known;
 }
 
-function send({ ticket, request }: Context): Promise<Ticket> {
+function send({ secret, ticket, request }: Context): Promise<Ticket> {
   const args = { ticket_id: ticket?.id ?? '', request_id: request?.id };
-  return request?.action === 'leave'
-    ? rpc('leave_queue', args)
-    : rpc('update_ticket', { ...args, changes: { on_my_way: true } });
+  const action = request?.action ?? {};
+  return asHolder(secret, () =>
+    action === 'leave' ? rpc('leave_queue', args) : rpc('update_ticket', { ...args, changes: action }),
+  );
 }
 
 const machine = setup({
@@ -50,7 +52,11 @@ const machine = setup({
       updatedAt: Date.now(),
       problem: undefined,
     })),
-    remember: ({ context: { secret, ticket } }) => ticket && rememberTicket(secret, ticket),
+    remember({ context: { secret, ticket } }) {
+      if (!ticket) return;
+      rememberTicket(secret, ticket);
+      alertIfDue(secret, ticket);
+    },
   },
 });
 
@@ -66,7 +72,7 @@ function stage(name: Stage): ReturnType<typeof machine.createStateConfig> {
 export const ticketMachine = machine.createMachine({
   type: 'parallel',
   context: ({ input: { secret } }) => {
-    const held = heldTickets().find((entry) => entry.secret === secret);
+    const held = heldTicket(secret);
     return { secret, ticket: held && fromCache(held.ticket), updatedAt: held?.updatedAt ?? 0 };
   },
   states: {

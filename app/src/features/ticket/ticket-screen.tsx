@@ -1,69 +1,89 @@
-import { useLingui } from '@lingui/react/macro';
-import { useMachine } from '@xstate/react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Ticket } from '../../api/contract';
-import { useFormat } from '../../i18n/use-format';
 import { Announcement } from '../../ui/announcement';
 import { Failed, Loading } from '../../ui/message';
 import { Screen } from '../../ui/screen';
+import { StaleNotice } from '../../ui/stale-notice';
 import { PaletteContext, usePalette } from '../../ui/theme';
 import { palettes } from '../../ui/tokens';
+import { RateScreen } from '../rate/rate-screen';
 import { CalledTicket } from './called-ticket';
-import { TicketActions } from './ticket-actions';
+import { type Acting, TicketActions } from './ticket-actions';
 import { TicketEnding } from './ticket-ending';
-import { ticketMachine } from './ticket-machine';
-import { OfflineNotice, WaitingNotice } from './ticket-notice';
+import { WaitingNotice } from './ticket-notice';
+import { TicketOptions } from './ticket-options';
+import { useTicketSummary } from './ticket-summary';
+import { useTicket } from './use-ticket';
 import { WaitingTicket } from './waiting-ticket';
 
-/** Where the guest stands, in one line for the tab's title and for screen readers. */
-function useSummary(ticket: Ticket | undefined): string {
-  const { t } = useLingui();
-  const { digits, duration } = useFormat();
-  if (!ticket) return '';
-
-  const number = digits(ticket.number);
-  if (ticket.state === 'called')
-    return ticket.arrived_at ? t`You’re checked in` : t`Number ${number}, you’re being called`;
-  const [position, wait] = [digits(ticket.position ?? ''), duration(ticket.wait_minutes ?? 0)];
-  return t`Position ${position} in line, about ${wait}`;
+interface ActiveProps extends Acting {
+  secret: string;
+  ticket: Ticket;
+  notice: ReactNode;
+  onVenue: () => void;
 }
 
-export function TicketScreen({ secret }: { secret: string }): ReactElement {
-  const [state, send] = useMachine(ticketMachine, { input: { secret } });
-  const { ticket, problem, updatedAt, request } = state.context;
+function ActiveTicket({ secret, ticket, notice, onVenue, ...acting }: ActiveProps): ReactElement {
   const palette = usePalette();
-  const summary = useSummary(ticket);
-
-  if (!ticket) return <Screen>{problem ? <Failed code={problem} /> : <Loading />}</Screen>;
-  if (state.matches({ lifecycle: 'ended' })) {
-    return (
-      <Screen>
-        <TicketEnding ticket={ticket} />
-      </Screen>
-    );
-  }
-
-  const isCalled = state.matches({ lifecycle: 'called' });
-  const footer = !ticket.arrived_at && (
-    <TicketActions
-      // A call closes the question of leaving, which would hide it.
-      key={ticket.state}
-      failed={request?.refusal ? request.action : undefined}
-      ticket={ticket}
-      offline={problem !== undefined}
-      sending={state.matches({ request: 'sending' }) ? request?.action : undefined}
-      onAction={(action) => send({ type: 'act', action })}
-    />
-  );
+  const summary = useTicketSummary(ticket);
+  const isCalled = ticket.state === 'called';
+  // A call closes the question of leaving, which would hide it.
+  const footer = !ticket.arrived_at && <TicketActions key={ticket.state} ticket={ticket} {...acting} />;
 
   return (
     <PaletteContext.Provider value={isCalled ? palettes.called : palette}>
-      <Screen tabTitle={summary} footer={footer}>
-        {problem && <OfflineNotice updatedAt={updatedAt} />}
-        {isCalled ? <CalledTicket ticket={ticket} /> : <WaitingTicket ticket={ticket} />}
-        {!isCalled && !problem && <WaitingNotice ticket={ticket} />}
+      <Screen tabTitle={summary} footer={footer} scrollKey={ticket.state}>
+        {notice}
+        {isCalled ? (
+          <CalledTicket ticket={ticket} />
+        ) : (
+          <>
+            <WaitingTicket ticket={ticket} />
+            {!acting.offline && <WaitingNotice ticket={ticket} />}
+            <TicketOptions
+              secret={secret}
+              ticket={ticket}
+              locked={acting.offline || acting.sending !== undefined}
+              onAlertAt={(alert_at_ahead) => acting.onAction({ alert_at_ahead })}
+              onVenue={onVenue}
+            />
+          </>
+        )}
         <Announcement>{summary}</Announcement>
       </Screen>
     </PaletteContext.Provider>
+  );
+}
+
+interface Props {
+  secret: string;
+  onVenue: (branchId: string) => void;
+  /** The guest has seen how the ticket ended. */
+  onDone: () => void;
+}
+
+export function TicketScreen({ secret, onVenue, onDone }: Props): ReactElement {
+  const [state, act] = useTicket(secret);
+  const { ticket, problem, updatedAt, request } = state.context;
+  if (!ticket) return <Screen>{problem ? <Failed code={problem} /> : <Loading />}</Screen>;
+
+  const offline = problem !== undefined;
+  const shown = {
+    secret,
+    ticket,
+    offline,
+    notice: <StaleNotice updatedAt={updatedAt} offline={offline} />,
+    onVenue: () => onVenue(ticket.branch_id),
+  };
+
+  if (ticket.state === 'served' && ticket.stars === null) return <RateScreen {...shown} onDone={onDone} />;
+  if (ticket.closed_at) return <TicketEnding {...shown} onDone={onDone} />;
+  return (
+    <ActiveTicket
+      {...shown}
+      failed={request?.refusal ? request.action : undefined}
+      sending={state.matches({ request: 'sending' }) ? request?.action : undefined}
+      onAction={act}
+    />
   );
 }

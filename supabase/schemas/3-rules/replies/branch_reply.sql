@@ -3,11 +3,14 @@ create function private.branch_reply(branch_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
   branch public.branches;
+  business public.businesses;
 begin
   select * into branch from public.branches b where b.id = branch_id;
+  select * into business from public.businesses z where z.id = branch.business_id;
   return private.venue_reply(branch) || jsonb_build_object(
     'business_id', branch.business_id,
-    'business_name', (select z.name from public.businesses z where z.id = branch.business_id),
+    'business_name', business.name,
+    'owns_business', business.owner_id = auth.uid(),
     'role', private.role_at(branch.id),
     'service_minutes', branch.service_minutes,
     'grace_minutes', branch.grace_minutes,

@@ -1,4 +1,4 @@
--- Null for no ticket. Only a holder is given the secret.
+-- Null for no ticket. Only a holder is given the secret and the rating.
 create function private.ticket_reply(ticket_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 #variable_conflict use_variable
@@ -6,6 +6,7 @@ declare
   ticket public.tickets;
   branch public.branches;
   rank integer;
+  is_held boolean := private.holds(ticket_id);
 begin
   select * into ticket from public.tickets t where t.id = ticket_id;
   if not found then
@@ -19,7 +20,8 @@ begin
   return private.ticket_fields(ticket) || jsonb_build_object(
     'position', rank,
     'wait_minutes', case when rank is not null then private.wait_minutes(ticket.line_id, rank) end,
-    'secret', case when private.holds(ticket.id) then ticket.secret end,
+    'secret', case when is_held then ticket.secret end,
+    'stars', case when is_held and ticket.state = 'served' then private.stars_of(ticket.id) end,
     'venue', private.venue_heading(branch),
     'version', branch.version,
     'server_time', private.now()

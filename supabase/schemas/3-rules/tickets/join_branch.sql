@@ -3,10 +3,12 @@ create function private.join_branch(branch_id uuid, line_id uuid, draft public.t
 returns jsonb
 language plpgsql set search_path = '' as $$
 declare
-  branch public.branches := private.lock_branch(branch_id);
+  branch public.branches;
   held uuid;
   request record;
 begin
+  perform private.lock_user(auth.uid());
+  branch := private.lock_branch(branch_id);
   if branch.id is null then
     raise 'venue_not_found';
   end if;

@@ -1,23 +1,26 @@
 import { loadConfig } from './config';
-import type { Venue } from './contract';
+import type { RpcArgs, RpcReply } from './contract';
 import { refusalFrom, type RpcError } from './refusal';
 import { learnServerTime } from './server-clock';
 import { withTimeLimit } from './time-limit';
 
-/** A plain request, since it needs no session and must not wait for supabase-js to load. */
-export function fetchVenue(joinCode: string): Promise<Venue> {
+/** A plain request, since these need no session and must not wait for supabase-js to load. */
+export function publicRpc<Name extends 'get_venue' | 'get_venue_trends'>(
+  name: Name,
+  args: RpcArgs<Name>,
+): Promise<RpcReply<Name>> {
   return withTimeLimit(async (signal) => {
     const { supabaseUrl, supabaseKey } = await loadConfig();
     const sentAt = Date.now();
-    const response = await fetch(`${supabaseUrl}/rest/v1/rpc/get_venue`, {
+    const response = await fetch(`${supabaseUrl}/rest/v1/rpc/${name}`, {
       method: 'POST',
       headers: { apikey: supabaseKey, 'Content-Type': 'application/json' },
-      body: JSON.stringify({ join_code: joinCode }),
+      body: JSON.stringify(args),
       signal,
     });
     const reply: unknown = await response.json();
     if (!response.ok) throw refusalFrom(response.status, reply as RpcError);
     learnServerTime(reply, sentAt);
-    return reply as Venue;
+    return reply as RpcReply<Name>;
   });
 }

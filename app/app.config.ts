@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+import { palettes } from './src/ui/tokens.ts';
+
+function setting(name: string, shape: RegExp, example: string): string {
+  const value = process.env[name]?.trim() ?? '';
+  if (!shape.test(value)) throw new Error(`Set ${name} to something like ${example}.`);
+  return value;
+}
+
+const server = new URL(setting('EXPO_PUBLIC_SERVER_URL', /^https?:\/\/[^/?#\s]+\/?$/i, 'https://queue.example.com'));
+const appId = setting('VQ_APP_ID', /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'com.example.queue');
+/** Phones open links in an app only for https. */
+const linkedHosts = server.protocol === 'https:' ? [server.hostname] : [];
+
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription: 'The camera reads a venue’s queue code. Nothing is recorded.',
+    NSPhotoLibraryUsageDescription: 'Pick a saved picture of a queue code. Only that picture is read.',
+  },
+  ar: {
+    NSCameraUsageDescription: 'تقرأ الكاميرا رمز الطابور في المكان، ولا يُسجَّل شيء.',
+    NSPhotoLibraryUsageDescription: 'اختر صورة محفوظة لرمز الطابور. لا تُقرأ سوى الصورة التي تختارها.',
+  },
+};
+
+/** The template and the libraries ask for these, for features that this app does not use. */
+const unusedPermissions = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const config: ExpoConfig = {
+  name: 'Virtual Queue',
+  slug: 'virtual-queue',
+  scheme: 'virtualqueue',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, ar: { ios: permissionTexts.ar } },
+  extra: { eas: { projectId: process.env.VQ_EAS_PROJECT_ID } },
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.VQ_APPLE_TEAM_ID,
+    supportsTablet: true,
+    associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: permissionTexts.en,
+  },
+  android: {
+    package: appId,
+    // A backup would carry the session and the tickets' secrets off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: palettes.light.accent,
+    },
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+    intentFilters: linkedHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ pathPrefix: '/j/' }, { pathPrefix: '/v/' }, { path: '/t' }].map((path) => ({
+        scheme: 'https',
+        host,
+        ...path,
+      })),
+    })),
+  },
+  plugins: [
+    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: palettes.light.accent }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    [
+      'react-native-notify-kit',
+      { android: { icons: [{ name: 'ticket', path: './assets/notification.png', type: 'small' }] } },
+    ],
+    '@maplibre/maplibre-react-native',
+  ],
+};
+
+export default config;

@@ -1,0 +1,63 @@
+// Signing in and out, with what that means for a guest's tickets.
+import { cached, clearCacheExcept } from '../platform/cache';
+import { endSession, sessionKind, verifyCode } from './auth';
+import { hasStoredSession, storageKey } from './client';
+import { held, heldTicket, heldTickets, rememberTicket } from './held-tickets';
+import { codeOf } from './refusal';
+import { newRequestId } from './request-id';
+import { rpc } from './rpc';
+
+/** Kept until the server has taken it, so that a lost reply or a killed app loses no history. */
+const handover = cached<{ token: string; request_id: string }>('handover');
+
+function ignoring(code: string): (error: unknown) => undefined {
+  return (error) => {
+    if (codeOf(error) !== code) throw error;
+  };
+}
+
+/** Moves what this device did anonymously into its account, if that is still to do. */
+export async function finishHandover(): Promise<void> {
+  const waiting = handover.get();
+  if (!waiting || (await sessionKind()) !== 'account') return;
+  await rpc('finish_handover', waiting).catch(ignoring('handover_expired'));
+  handover.set(undefined);
+}
+
+/** Finds the active tickets that this device has not heard of: its account's, or a join whose reply was lost. */
+export async function findTickets(): Promise<void> {
+  if (!hasStoredSession()) return;
+  await finishHandover();
+  for (const ticket of await rpc('list_tickets', {})) {
+    const known = heldTicket(ticket.secret ?? '')?.ticket;
+    if (ticket.secret && known?.id !== ticket.id) rememberTicket(ticket.secret, ticket);
+  }
+}
+
+/** New and existing accounts go the same way, so nothing shows whether an address has one. */
+export async function signIn(email: string, code: string): Promise<void> {
+  if ((await sessionKind()) === 'anonymous') {
+    const started = await rpc('start_handover', {}).catch(ignoring('not_signed_in'));
+    handover.set(started && { ...started, request_id: newRequestId() });
+  }
+  await verifyCode(email, code);
+  // Home and History try again.
+  await findTickets().catch(() => undefined);
+}
+
+/** This device only. It keeps its places in line. */
+export async function signOut(): Promise<void> {
+  await finishHandover();
+  await endSession();
+  held.set(heldTickets().filter(({ ticket }) => !ticket.closed_at));
+}
+
+export async function deleteAccount(): Promise<void> {
+  if (hasStoredSession()) {
+    await finishHandover();
+    await rpc('delete_account', {});
+  }
+  clearCacheExcept('locale', 'clock-offset', storageKey);
+  // If this fails, the session is dropped when the server next refuses it.
+  await endSession().catch(() => undefined);
+}

@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import { CircleUser, History, LogIn, LogOut, WifiOff } from 'lucide';
+import type { ReactElement } from 'react';
+import { signOut } from '../../api/account';
+import { List, ListRow, Section } from '../../ui/list';
+import { RefusalNotice } from '../../ui/notice';
+import { useRequest } from '../../ui/use-request';
+import type { Session } from '../sign-in/use-session';
+
+interface Props {
+  session: Session;
+  onSignIn: () => void;
+  onHistory: () => void;
+}
+
+export function AccountSection({ session: { account, isStuck, retry }, onSignIn, onHistory }: Props): ReactElement {
+  const { t } = useLingui();
+  const leaving = useRequest(signOut);
+
+  return (
+    <Section title={t`Account`}>
+      <List>
+        {account === undefined &&
+          (isStuck ? (
+            <ListRow icon={WifiOff} label={t`No connection`} detail={t`Try again`} onPress={retry} />
+          ) : (
+            <ListRow icon={CircleUser} label={t`Loading`} />
+          ))}
+        {account === null && (
+          <ListRow icon={LogIn} label={t`Sign in`} detail={t`Keep your visits, on any device.`} onPress={onSignIn} />
+        )}
+        {account && <ListRow icon={CircleUser} label={t`Signed in`} detail={account.email} />}
+        {account && <ListRow icon={History} label={t`History`} onPress={onHistory} />}
+        {account && (
+          <ListRow
+            icon={LogOut}
+            label={t`Sign out`}
+            detail={t`On this device only. You keep your place in line.`}
+            disabled={leaving.busy}
+            onPress={leaving.send}
+          />
+        )}
+      </List>
+      <RefusalNotice code={leaving.problem} />
+    </Section>
+  );
+}

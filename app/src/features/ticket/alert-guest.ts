@@ -1,0 +1,27 @@
+import { t } from '@lingui/core/macro';
+import type { Ticket } from '../../api/contract';
+import { heldTicket, noteOnTicket } from '../../api/held-tickets';
+import { inDigitsOf } from '../../i18n/digits';
+import { currentLocale } from '../../i18n/locale';
+import { isolate, venueNameIn } from '../../i18n/use-format';
+import { raiseAlert } from '../../platform/alerts';
+
+export function isAlmostDue({ state, position, alert_at_ahead }: Ticket): boolean {
+  return state === 'waiting' && position !== null && position <= alert_at_ahead;
+}
+
+/** Raises "Almost your turn" once and never after a call, and "It's your turn" once for each call. */
+export function alertIfDue(secret: string, ticket: Ticket): void {
+  const entry = heldTicket(secret);
+  const due = ticket.grace_deadline ?? (isAlmostDue(ticket) && !entry?.alerted ? 'almost' : undefined);
+  if (!entry || !due || due === entry.alerted) return;
+  noteOnTicket(secret, { alerted: due });
+
+  const locale = currentLocale();
+  const [number, venue] = [inDigitsOf(locale, ticket.number), isolate(venueNameIn(locale, ticket.venue))];
+  const title = due === 'almost' ? t`Almost your turn` : t`It's your turn`;
+  // The screen shows the same news, so a device that cannot alert loses nothing else.
+  raiseAlert({ id: ticket.id, title, body: t`Number ${number} at ${venue}`, channelName: t`Your turn` }).catch(
+    () => undefined,
+  );
+}

@@ -1,0 +1,40 @@
+import type { Alert, AlertPermission } from './alerts';
+
+let audio: AudioContext | undefined;
+
+// A page may make a sound only after a tap.
+addEventListener('click', () => void (audio ??= new AudioContext()).resume().catch(() => undefined), true);
+
+/** Plain http has no notifications, and nor has Safari on an iPhone. */
+export function alertPermission(): Promise<AlertPermission> {
+  if (!isSecureContext || !('Notification' in window)) return Promise.resolve('unsupported');
+  return Promise.resolve(Notification.permission === 'default' ? 'undecided' : Notification.permission);
+}
+
+export async function askToAlert(): Promise<void> {
+  await Notification.requestPermission();
+}
+
+function chime(context: AudioContext): void {
+  [659, 880, 1319].forEach((frequency, index) => {
+    const start = context.currentTime + index * 0.16;
+    const tone = new OscillatorNode(context, { frequency });
+    const volume = new GainNode(context, { gain: 0.3 });
+    volume.gain.setTargetAtTime(0, start, 0.18);
+    tone.connect(volume).connect(context.destination);
+    tone.start(start);
+    tone.stop(start + 1);
+  });
+}
+
+/** A chime, and for a page that is out of sight, a notification too. */
+export async function raiseAlert({ id, title, body }: Alert): Promise<void> {
+  if (audio?.state === 'running') {
+    chime(audio);
+    if ('vibrate' in navigator) navigator.vibrate([200, 100, 200]);
+  }
+  if (document.hidden && (await alertPermission()) === 'granted') {
+    const options = { body, tag: id, renotify: true };
+    await (await navigator.serviceWorker.ready).showNotification(title, options);
+  }
+}

@@ -1,0 +1,28 @@
+import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+
+/** The most that an iPhone's canvas takes. */
+const longestSide = 4096;
+// Left alone, the decoder would fetch itself from a CDN.
+const overrides = { locateFile: (): string => wasmUrl };
+
+/** The text of each QR code in a picture or a frame. */
+export async function codesIn(source: CanvasImageSource, width: number, height: number): Promise<string[]> {
+  const { prepareZXingModule, purgeZXingModule, readBarcodes } = await import('zxing-wasm/reader');
+  await prepareZXingModule({ overrides, fireImmediately: true }).catch((error: unknown) => {
+    // Or one failed download would be remembered until the page reloads.
+    purgeZXingModule();
+    throw error;
+  });
+
+  const scale = Math.min(1, longestSide / Math.max(width, height));
+  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const drawing = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
+  // A saved code may be black on nothing.
+  drawing.fillStyle = 'white';
+  drawing.fillRect(0, 0, size.width, size.height);
+  drawing.drawImage(source, 0, 0, size.width, size.height);
+
+  const codes = await readBarcodes(drawing.getImageData(0, 0, size.width, size.height), { formats: ['QRCode'] });
+  return codes.map(({ text }) => text);
+}

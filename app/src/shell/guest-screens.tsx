@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { GuestLink } from '../api/links';
+import { HistoryScreen } from '../features/history/history-screen';
+import { HomeScreen } from '../features/home/home-screen';
+import * as joinApi from '../features/join/join-api';
+import { JoinScreen } from '../features/join/join-screen';
+import { ScannerScreen } from '../features/scanner/scanner-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { RequireAccount } from '../features/sign-in/require-account';
+import { TicketScreen } from '../features/ticket/ticket-screen';
+import { VenueScreen } from '../features/venue/venue-screen';
+import { type At, Stack } from './stack';
+
+const loadApi = (): Promise<typeof joinApi> => Promise.resolve(joinApi);
+/** Goes back to a screen that is already open, so that Ticket and Venue do not pile up on each other. */
+const reuse = { pop: true };
+
+function Home({ navigation }: At<'Home'>): ReactElement {
+  return (
+    <HomeScreen
+      onTicket={(secret) => navigation.navigate('Ticket', { secret })}
+      onVenue={(branch_id) => navigation.navigate('Venue', { branch_id })}
+      onScan={() => navigation.navigate('Scanner')}
+      onHistory={() => navigation.navigate('History')}
+      onSettings={() => navigation.navigate('Settings')}
+      onBusinessMode={() => navigation.navigate('Branches')}
+    />
+  );
+}
+
+function Scanner({ navigation }: At<'Scanner'>): ReactElement {
+  function open(link: GuestLink): void {
+    if (link.page === 'ticket') navigation.replace('Ticket', { secret: link.secret });
+    else if (link.venue.join_code !== undefined) navigation.replace('Join', link.venue);
+    else navigation.replace<'RemoteJoin' | 'Venue'>(link.page === 'join' ? 'RemoteJoin' : 'Venue', link.venue);
+  }
+  return <ScannerScreen onLink={open} isShowing={useIsFocused()} />;
+}
+
+function Join({ navigation, route: { params } }: At<'Join' | 'RemoteJoin'>): ReactElement {
+  return (
+    <JoinScreen
+      key={JSON.stringify(params)}
+      venueKey={params}
+      loadApi={loadApi}
+      // Going back from a ticket leads Home, and never to a form that has been sent.
+      onTicket={(secret) => navigation.reset({ routes: [{ name: 'Home' }, { name: 'Ticket', params: { secret } }] })}
+      onVenue={(branch_id) => navigation.navigate('Venue', { branch_id }, reuse)}
+    />
+  );
+}
+
+function Venue({ navigation, route: { params } }: At<'Venue'>): ReactElement {
+  return (
+    <VenueScreen
+      key={params.branch_id}
+      venueKey={params}
+      loadApi={loadApi}
+      onJoin={() => navigation.navigate('RemoteJoin', params, reuse)}
+      onScan={() => navigation.navigate('Scanner')}
+      onTicket={(secret) => navigation.navigate('Ticket', { secret }, reuse)}
+    />
+  );
+}
+
+function Ticket({ navigation, route: { params } }: At<'Ticket'>): ReactElement {
+  const isFromHistory = (): boolean => navigation.getState().routes.some(({ name }) => name === 'History');
+  return (
+    <TicketScreen
+      key={params.secret}
+      secret={params.secret}
+      onVenue={(branch_id) => navigation.navigate('Venue', { branch_id }, reuse)}
+      onDone={() => navigation.popTo(isFromHistory() ? 'History' : 'Home')}
+    />
+  );
+}
+
+function History({ navigation }: At<'History'>): ReactElement {
+  return (
+    <RequireAccount purpose="guest">
+      <HistoryScreen
+        onRate={(secret) => navigation.navigate('Ticket', { secret })}
+        onVenue={(branch_id) => navigation.navigate('Venue', { branch_id })}
+      />
+    </RequireAccount>
+  );
+}
+
+function Settings({ navigation }: At<'Settings'>): ReactElement {
+  return (
+    <SettingsScreen
+      onSignIn={() => navigation.navigate('SignIn')}
+      onHistory={() => navigation.navigate('History')}
+      onBusinessMode={() => navigation.navigate('Branches')}
+    />
+  );
+}
+
+function BackToSettings({ navigation }: At<'SignIn'>): ReactNode {
+  useEffect(() => navigation.popTo('Settings'), [navigation]);
+  return null;
+}
+
+function SignIn(at: At<'SignIn'>): ReactElement {
+  return (
+    <RequireAccount purpose="guest">
+      <BackToSettings {...at} />
+    </RequireAccount>
+  );
+}
+
+/** Screens are told where to go by props, so that the guest pages can use them with no navigator. */
+export const guestScreens = (
+  <>
+    <Stack.Screen name="Home" component={Home} />
+    <Stack.Screen name="Scanner" component={Scanner} />
+    <Stack.Screen name="Join" component={Join} />
+    <Stack.Screen name="RemoteJoin" component={Join} />
+    <Stack.Screen name="Venue" component={Venue} />
+    <Stack.Screen name="Ticket" component={Ticket} />
+    <Stack.Screen name="History" component={History} />
+    <Stack.Screen name="Settings" component={Settings} />
+    <Stack.Screen name="SignIn" component={SignIn} />
+  </>
+);

@@ -1,0 +1,56 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { Star } from 'lucide';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { choosesBy } from './choices';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { pressedOpacity, space } from './tokens';
+
+const scale = [1, 2, 3, 4, 5];
+
+function useStarsLabel(): (stars: number) => string {
+  const { t } = useLingui();
+  return (stars) => t`${plural(stars, { one: '# star', other: '# stars' })}`;
+}
+
+function OneStar({ isLit, size }: { isLit: boolean; size: number }): ReactElement {
+  return <Icon icon={Star} ink={isLit ? 'accent' : 'muted'} filled={isLit} size={size} />;
+}
+
+export function Stars({ stars, size = 18 }: { stars: number; size?: number }): ReactElement {
+  return (
+    <Row accessible role="img" aria-label={useStarsLabel()(stars)} gap="xs">
+      {scale.map((star) => (
+        <OneStar key={star} isLit={star <= stars} size={size} />
+      ))}
+    </Row>
+  );
+}
+
+interface ChoiceProps {
+  label: string;
+  stars: number;
+  onChange: (stars: number) => void;
+}
+
+export function StarsChoice({ label, stars, onChange }: ChoiceProps): ReactElement {
+  const labelOf = useStarsLabel();
+  return (
+    <Row role="radiogroup" aria-label={label} style={{ gap: 0, justifyContent: 'center' }}>
+      {scale.map((star) => (
+        <Pressable
+          key={star}
+          role="radio"
+          aria-label={labelOf(star)}
+          aria-checked={star === stars}
+          {...choosesBy(() => onChange(star))}
+          style={({ pressed }) => [{ padding: space.xs + 2 }, pressed && { opacity: pressedOpacity }]}
+        >
+          <OneStar isLit={star <= stars} size={38} />
+        </Pressable>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { defineConfig } from 'vite';
+
+const built = `${import.meta.dirname}/../dist/web`;
+
+/** The map and the scanner's decoder are large, and of no use without a network. */
+const assets = readdirSync(`${built}/assets`).filter((name) => !/\.(br|gz|wasm)$|^(maplibre|reader)/.test(name));
+const digest = (name: string): string =>
+  createHash('md5')
+    .update(readFileSync(`${built}/${name}`))
+    .digest('hex');
+const offlineFiles = [
+  ...['guest.html', 'index.html'].map((name) => ({ url: `/${name}`, revision: digest(name) })),
+  ...assets.map((name) => ({ url: `/assets/${name}`, revision: null })),
+];
+
+// Built after the pages, since it lists them.
+export default defineConfig({
+  define: { OFFLINE_FILES: JSON.stringify(offlineFiles), 'process.env.NODE_ENV': '"production"' },
+  build: {
+    target: 'safari15',
+    outDir: built,
+    emptyOutDir: false,
+    lib: { entry: 'web/service-worker.ts', formats: ['iife'], name: 'worker', fileName: () => 'service-worker.js' },
+  },
+});

@@ -1,0 +1,6 @@
+-- Stops a join from slipping in while its account is merged or deleted. Taken before any branch's lock.
+create function private.lock_user(user_id uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended(user_id::text, 0));
+end $$;

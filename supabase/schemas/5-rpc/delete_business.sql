@@ -1,0 +1,24 @@
+-- Removes a business for good, with its branches, tickets and feedback.
+create function public.delete_business(business_id uuid, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch_ids uuid[];
+begin
+  if not private.is_new_request(request_id, 'delete_business', business_id) then
+    return;
+  end if;
+  perform from public.businesses z where z.id = business_id and z.owner_id = auth.uid() for update;
+  perform private.allow_if(found and private.verified_email() is not null);
+
+  branch_ids := array(select b.id from public.branches b where b.business_id = business_id order by 1);
+  perform private.lock_branch(branch_id) from unnest(branch_ids) branch_id;
+  if exists (select from public.tickets t where t.branch_id = any (branch_ids) and t.closed_at is null) then
+    raise 'business_has_guests';
+  end if;
+
+  delete from public.tickets t where t.branch_id = any (branch_ids);
+  delete from public.businesses z where z.id = business_id;
+end $$;
+
+grant execute on function public.delete_business to authenticated;

@@ -1,0 +1,32 @@
+-- Moves an anonymous guest's tickets to the caller's account, and removes the anonymous one.
+create function public.finish_handover(token text, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  guest_id uuid;
+begin
+  perform private.allow_if(private.verified_email() is not null);
+  perform private.lock_user(auth.uid());
+  if not private.is_new_request(request_id, 'finish_handover', null) then
+    return;
+  end if;
+
+  perform private.lock_guest(h.user_id) from private.handovers h where h.token = token;
+  -- A guest who has since linked an email of their own is an account, and is never taken over.
+  select h.user_id into guest_id from private.handovers h join auth.users u on u.id = h.user_id
+  where h.token = token and h.expires_at > private.now() and u.is_anonymous;
+  if not found then
+    raise 'handover_expired';
+  end if;
+
+  update public.tickets t set guest_id = auth.uid() where t.guest_id = guest_id;
+  update public.feedback f set author_id = auth.uid() where f.author_id = guest_id;
+  insert into public.ticket_holders as kept
+  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at from public.ticket_holders h
+  where h.user_id = guest_id
+  on conflict on constraint ticket_holders_pkey do update
+  set platform = excluded.platform, device_token = excluded.device_token where kept.device_token is null;
+  perform private.drop_user(guest_id);
+end $$;
+
+grant execute on function public.finish_handover to authenticated;
