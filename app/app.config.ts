@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { palettes } from './src/ui/tokens.ts';
 
 function setting(name: string, shape: RegExp, example: string): string {
   const value = process.env[name]?.trim() ?? '';
@@ -9,6 +8,8 @@ function setting(name: string, shape: RegExp, example: string): string {
 
 const server = new URL(setting('EXPO_PUBLIC_SERVER_URL', /^https?:\/\/[^/?#\s]+\/?$/i, 'https://queue.example.com'));
 const appId = setting('VQ_APP_ID', /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'com.example.queue');
+/** As in `src/ui/tokens.ts`, which Expo cannot import from here. */
+const accent = '#0B5D5E';
 /** Phones open links in an app only for https. */
 const linkedHosts = server.protocol === 'https:' ? [server.hostname] : [];
 
@@ -61,7 +62,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
-      backgroundColor: palettes.light.accent,
+      backgroundColor: accent,
     },
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
     intentFilters: linkedHosts.map((host) => ({
@@ -77,7 +78,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar'] }],
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: palettes.light.accent }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: accent }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],

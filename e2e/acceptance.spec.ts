@@ -7,12 +7,21 @@ import {
   heading,
   joinLine,
   joinUrl,
+  keptOffline,
   openConsole,
   position,
   scan,
   signIn,
   test,
 } from './fixtures.ts';
+
+test('check 1: a first visit shows the empty state and Scan, and no venues', async ({ server, newPage }) => {
+  const guest = await newPage();
+  await guest.goto(server.url);
+  await expect(guest.getByText("Scan a venue's code to join its line.")).toBeVisible();
+  await expect(button(guest, 'Scan code')).toBeEnabled();
+  await expect(heading(guest, 'Recent venues')).toHaveCount(0);
+});
 
 test('check 2: a new branch with hours 09:00–17:00 shows its QR code, and is Open at 10:00', async ({
   server,
@@ -126,6 +135,38 @@ test('check 8: a closed queue reads Closed and cannot be joined, until it opens'
   await expect(button(guest, 'Take my place')).toBeEnabled();
 });
 
+test('check 9: a served guest gives 4 stars and a comment, and a second rating is blocked', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue();
+  const [guest, companion] = [await joinLine(await newPage(), server, venue), await newPage()];
+  const link = guest.url();
+  await companion.goto(link);
+  await venue.act('close_ticket', await venue.here('call_next'), { outcome: 'served' });
+  await companion.getByRole('radio', { name: '1 star' }).click();
+
+  await guest.getByRole('radio', { name: '4 stars' }).click();
+  await field(guest, 'Comment (optional)').fill('a'.repeat(501));
+  await button(guest, 'Send rating').click();
+  await expect(field(guest, 'Comment (optional)')).toHaveAccessibleDescription(
+    'The comment must be 500 characters or fewer.',
+  );
+  await field(guest, 'Comment (optional)').fill('Quick <b>and</b> kind');
+  await guest.reload();
+  await button(guest, 'Send rating').click();
+  await expect(guest.getByText('Thank you. Your rating was sent.')).toBeVisible();
+  await expect(guest).toHaveURL(`${server.url}/`);
+
+  await button(companion, 'Send rating').click();
+  await expect(companion.getByText(/This visit has (already )?been rated/)).toBeVisible();
+  await guest.goto(link);
+  await expect(guest.getByRole('img', { name: '4 stars' })).toBeVisible();
+  expect(await server.sql('select stars, comment from feedback where branch_id = $1', venue.branch.id)).toEqual([
+    { stars: 4, comment: 'Quick <b>and</b> kind' },
+  ]);
+});
+
 test('check 10: on an Arabic device the text is Arabic and the layout mirrors, the ring included', async ({
   server,
   newPage,
@@ -158,4 +199,32 @@ test('check 10: on an Arabic device the text is Arabic and the layout mirrors, t
   expect(await ringStartsTowards()).toBe('right');
   await guest.reload();
   await expect(position(guest)).toHaveText('3');
+});
+
+test('check 11: offline, the ticket shows its last data and age with Leave disabled, also after a reload', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina');
+  const guest = await joinLine(await newPage(), server, venue);
+  await keptOffline(guest);
+  await guest.context().setOffline(true);
+  await expect(guest.getByText('No connection. Updated just now.')).toBeVisible();
+  await expect(button(guest, 'Leave queue')).toBeDisabled();
+
+  await venue.here('call_next');
+  await guest.clock.setSystemTime(Date.now() + 7 * 60_000);
+  await guest.reload();
+  await expect(guest.getByText('No connection. Updated 7 min ago.')).toBeVisible();
+  await expect(position(guest)).toHaveText('2');
+  for (const name of ['Leave queue', "I'm on my way", 'Alert me when I’m number 3 in line'])
+    await expect(button(guest, name)).toBeDisabled();
+
+  await guest.getByRole('link', { name: 'Home' }).click();
+  await guest.getByRole('button', { name: /Position 2.*Updated 7 min ago/ }).click();
+  await button(guest, 'العربية').click();
+  await expect(position(guest)).toHaveText('٢');
+  await guest.context().setOffline(false);
+  await expect(position(guest)).toHaveText('١');
 });

@@ -1,16 +1,27 @@
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { phone } from '../test-support/browser.ts';
 import { installClock } from '../test-support/clock.ts';
+import { startRadar } from '../test-support/radar.ts';
 import { startServer } from '../test-support/server.ts';
 
 export { expect };
 
 export const test = base.extend({
-  server: [
+  radar: [
     async ({}, provide) => {
-      const server = await startServer();
+      const radar = await startRadar();
+      await provide(radar);
+      radar.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ radar }, provide) => {
+      const server = await startServer({ args: radar.flags });
       await provide(server);
       await server.remove();
     },
@@ -46,6 +57,8 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const position = (page) => page.getByTestId('ticket-position');
+export const row = (page, name) => page.getByRole('button', { name });
+export const venueUrl = (server, { branch }) => `${server.url}/v/${branch.id}`;
 export const joinUrl = (server, { branch }) => `${server.url}/j/${branch.join_code}`;
 
 export async function signIn(page, server, email) {
@@ -69,6 +82,21 @@ export async function joinLine(page, server, venue, name = 'Sam') {
   await expect(position(page)).toBeVisible();
   return page;
 }
+
+export async function pickImage(page, buffer, label = 'Pick image') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles({ name: 'picture', mimeType: 'image/png', buffer });
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
+}
+
+/** Waits until the page could be reloaded with no network. */
+export const keptOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
 /** Reads the code from its pixels, as a phone would. */
 export async function scan(page) {

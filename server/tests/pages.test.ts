@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../../test-support/server.ts';
 import { serverForFile } from './support.ts';
 
 const server = await serverForFile();
@@ -59,4 +60,48 @@ test('an offer to upgrade to HTTP/2 is ignored', async () => {
   const sent = request(`${server.url}/rest/v1/rpc/get_venue`, { method: 'POST', headers }).end('{"join_code":"x"}');
   const [response] = await once(sent, 'response');
   expect(await json(response)).toMatchObject({ message: 'venue_not_found' });
+});
+
+test('only the app may run WebAssembly, and with no Radar key no page may reach Radar', async () => {
+  const policy = (await get('/scan')).headers.get('Content-Security-Policy');
+  expect(policy.split('; ')).toContain("script-src 'self' 'wasm-unsafe-eval'");
+  expect(policy).not.toContain('radar');
+  expect(server.config).not.toHaveProperty('radar');
+});
+
+test.each(['apple-app-site-association', 'assetlinks.json'])('with no phone app set, %s is not found', async (name) => {
+  expect((await get(`/.well-known/${name}`)).status).toBe(404);
+});
+
+test('with a phone app set, both platforms are told which links it opens', async () => {
+  const env = {
+    VQ_APP_ID: 'com.example.queue',
+    VQ_APPLE_TEAM_ID: 'abcde12345',
+    VQ_ANDROID_FINGERPRINTS: `${'ab'.repeat(32)}, ${Array(32).fill('0F').join(':')}`,
+  };
+  const withApp = await startServer({ env });
+  onTestFinished(withApp.remove);
+  async function read(name) {
+    const response = await fetch(`${withApp.url}/.well-known/${name}`, { redirect: 'error' });
+    expect(response.headers.get('Content-Type')).toBe('application/json');
+    return response.json();
+  }
+
+  expect(await read('apple-app-site-association')).toEqual({
+    applinks: {
+      details: [
+        { appIDs: ['ABCDE12345.com.example.queue'], components: [{ '/': '/j/*' }, { '/': '/v/*' }, { '/': '/t' }] },
+      ],
+    },
+  });
+  expect(await read('assetlinks.json')).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: 'com.example.queue',
+        sha256_cert_fingerprints: ['AB', '0F'].map((byte) => Array(32).fill(byte).join(':')),
+      },
+    },
+  ]);
 });

@@ -87,6 +87,9 @@ describe('one clear line', () => {
     ['--apple-team-id', 'ABC'],
     ['--android-fingerprints', '14:6D:E9'],
   ])('for %s %s', (flag, value) => expectOneLine([flag, value], new RegExp(`^${flag} \\([A-Z_]+\\) must`)));
+
+  test('for an Apple team with no app', () =>
+    expectOneLine(['--apple-team-id', 'ABCDE12345'], /^--app-id .* is needed/));
 });
 
 test.each(['SIGTERM', 'SIGKILL'])('after %s and a restart, sessions and places are still there', async (signal) => {

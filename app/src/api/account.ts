@@ -42,7 +42,7 @@ export async function signIn(email: string, code: string): Promise<void> {
   }
   await verifyCode(email, code);
   // Home and History try again.
-  await findTickets().catch(() => undefined);
+  findTickets().catch(() => undefined);
 }
 
 /** This device only. It keeps its places in line. */

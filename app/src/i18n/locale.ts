@@ -26,14 +26,18 @@ function deviceLocale(): Locale {
   return languages.find((language) => language === 'en' || language === 'ar') ?? 'en';
 }
 
-async function activate(locale: Locale): Promise<void> {
-  const messages = await loadCatalogue(locale);
-  applyLanguage(locale, directionOf(locale));
-  i18n.loadAndActivate({ locale, locales: [formatTags[locale]], messages });
+function wantedLocale(): Locale {
+  return chosenLocale.get() ?? deviceLocale();
 }
 
-export function startLocale(): Promise<void> {
-  return activate(chosenLocale.get() ?? deviceLocale());
+/** Shows the chosen language, or else the device's. */
+export async function startLocale(): Promise<void> {
+  const locale = wantedLocale();
+  const messages = await loadCatalogue(locale);
+  // The choice may have changed again while it loaded.
+  if (locale !== wantedLocale() || locale === i18n.locale) return;
+  applyLanguage(locale, directionOf(locale));
+  i18n.loadAndActivate({ locale, locales: [formatTags[locale]], messages });
 }
 
 /** If the language cannot load for want of a network, the choice is kept for the next visit. */

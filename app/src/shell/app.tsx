@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { startLocale } from '../i18n/locale';
+import { onPresenceChange } from '../platform/presence';
 import { Navigator } from './navigator';
 import { Root } from './root';
 
@@ -9,7 +10,12 @@ export function App(): ReactElement {
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } }),
   );
-  useEffect(() => void startLocale(), []);
+  useEffect(() => {
+    const start = (): void => void startLocale().catch(() => undefined);
+    start();
+    // Android changes its language without restarting the app.
+    return onPresenceChange(start);
+  }, []);
 
   return (
     <Root>

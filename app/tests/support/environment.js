@@ -19,14 +19,18 @@ module.exports = class extends TestEnvironment {
     this.global.setTimeout = (...args) => setTimeout(...args).unref();
     this.global.setInterval = (...args) => setInterval(...args).unref();
 
-    const { tsImport } = await import('tsx/esm/api');
-    const { startServer } = await tsImport('../../../test-support/server.ts', __filename);
-    this.global.server = this.server = await startServer();
+    const { register } = await import('tsx/esm/api');
+    const typescript = register({ namespace: crypto.randomUUID() });
+    const { startServer } = await typescript.import('../../../test-support/server.ts', __filename);
+    const { startRadar } = await typescript.import('../../../test-support/radar.ts', __filename);
+    this.global.radar = this.radar = await startRadar();
+    this.global.server = this.server = await startServer({ args: this.radar.flags });
     this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
   }
 
   async teardown() {
     await this.server?.remove();
+    this.radar?.stop();
     await super.teardown();
   }
 };

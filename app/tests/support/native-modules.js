@@ -1,8 +1,92 @@
 /* global jest */
-// Only native modules are replaced. MMKV brings its own in-memory stand-in.
+// Only native modules are replaced. MMKV brings its own in-memory stand-in, and the notifications their own mock.
+const { phone: mockPhone } = require('./phone');
+
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: mockPhone.languageTag }] }));
 
-Object.assign(global, global.network);
+jest.mock('expo-network', () => ({
+  addNetworkStateListener(listener) {
+    const own = (state) => listener(state);
+    mockPhone.networkListeners.add(own);
+    return { remove: () => mockPhone.networkListeners.delete(own) };
+  },
+}));
+
+jest.mock('expo-camera', () => {
+  const answer = async () => ({ granted: mockPhone.allowsCamera });
+  return {
+    Camera: { requestCameraPermissionsAsync: answer, getCameraPermissionsAsync: answer },
+    CameraView: 'CameraView',
+  };
+});
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () =>
+    mockPhone.picture
+      ? { canceled: false, assets: [{ uri: 'file:///picked.png', fileSize: mockPhone.picture.length }] }
+      : { canceled: true, assets: null },
+}));
+
+// The library's own code runs, over a decoder that reads real pixels.
+require('react-native').NativeModules.BarcodeScanning = {
+  async scan() {
+    const { data, width, height } = require('pngjs').PNG.sync.read(mockPhone.picture);
+    const code = require('jsqr')(new Uint8ClampedArray(data), width, height);
+    return code ? [{ format: 256, value: code.data }] : [];
+  },
+};
+
+jest.mock('react-native-notify-kit', () => {
+  const kit = require('react-native-notify-kit/jest-mock');
+  const { AUTHORIZED, DENIED, NOT_DETERMINED } = kit.AuthorizationStatus;
+  const unasked = require('react-native').Platform.OS === 'ios' ? NOT_DETERMINED : DENIED;
+  const answered = () => (mockPhone.allowsNotifications ? AUTHORIZED : DENIED);
+  kit.default.getNotificationSettings = async () => ({
+    authorizationStatus: mockPhone.hasBeenAskedToNotify ? answered() : unasked,
+  });
+  kit.default.requestPermission = async () => void (mockPhone.hasBeenAskedToNotify = true);
+  return kit;
+});
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => undefined,
+  createAudioPlayer: () => ({ seekTo: async () => undefined, play: () => mockPhone.chimes++ }),
+}));
+
+// It fetches its style as the real map does, and draws nothing.
+jest.mock('@maplibre/maplibre-react-native', () => {
+  const { createElement, useEffect } = require('react');
+  const headers = {};
+  function Map({ mapStyle, onDidFinishLoadingMap, onDidFailLoadingMap, children }) {
+    useEffect(() => {
+      global
+        .fetch(mapStyle, { headers })
+        .then(({ ok }) => (ok ? onDidFinishLoadingMap() : onDidFailLoadingMap()), onDidFailLoadingMap);
+    }, [mapStyle, onDidFinishLoadingMap, onDidFailLoadingMap]);
+    return createElement('Map', {}, children);
+  }
+  return {
+    Map,
+    Camera: 'MapCamera',
+    TransformRequestManager: { addHeader: ({ name, value }) => (headers[name] = value) },
+  };
+});
+
+// A real network, with a switch.
+const { fetch, WebSocket } = global.network;
+Object.assign(global, global.network, {
+  fetch(url, options) {
+    mockPhone.requests.push(String(url));
+    return mockPhone.isOnline ? fetch(url, options) : Promise.reject(new TypeError('Network request failed'));
+  },
+  WebSocket: class extends WebSocket {
+    constructor(...args) {
+      super(...args);
+      mockPhone.sockets.add(this);
+      this.on('error', () => undefined);
+      if (!mockPhone.isOnline) this.terminate();
+    }
+  },
+});

@@ -1,0 +1,29 @@
+/** The phone around the app. Tests set it, and the stand-ins for native modules read it. */
+const outOfTheBox = () => ({
+  languageTag: 'en-GB',
+  isOnline: true,
+  allowsCamera: true,
+  allowsNotifications: true,
+  hasBeenAskedToNotify: false,
+  /** The PNG that the picker hands over. Without one, the guest closes the picker. */
+  picture: undefined,
+  chimes: 0,
+  /** Every address that the app has asked for. */
+  requests: [],
+});
+
+const [networkListeners, sockets] = [new Set(), new Set()];
+
+const phone = {
+  ...outOfTheBox(),
+  networkListeners,
+  sockets,
+  reset: () => Object.assign(phone, outOfTheBox()),
+  setOnline(isOnline) {
+    phone.isOnline = isOnline;
+    if (!isOnline) sockets.forEach((socket) => socket.terminate());
+    networkListeners.forEach((listener) => listener({ isConnected: isOnline }));
+  },
+};
+
+module.exports = { phone };
