@@ -7,6 +7,9 @@ function setting(name: string, shape: RegExp, example: string): string {
 }
 
 const server = new URL(setting('EXPO_PUBLIC_SERVER_URL', /^https?:\/\/[^/?#\s]+\/?$/i, 'https://queue.example.com'));
+if (server.protocol === 'http:' && ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '')) {
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to an https address. Only a development build can reach plain http.');
+}
 const appId = setting('VQ_APP_ID', /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'com.example.queue');
 /** As in `src/ui/tokens.ts`, which Expo cannot import from here. */
 const accent = '#0B5D5E';

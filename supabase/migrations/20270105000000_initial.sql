@@ -46,7 +46,8 @@ alter table public.profiles enable row level security;
 
 create table public.businesses (
   id uuid primary key default gen_random_uuid(),
-  owner_id uuid not null references public.profiles,
+  -- Null once it has been deleted, until the timed work has erased it.
+  owner_id uuid references public.profiles,
   name text not null,
   created_at timestamptz not null
 );
@@ -78,6 +79,8 @@ create table public.branches (
   queue_state public.queue_state not null default 'open',
   join_code text not null unique,
   created_at timestamptz not null,
+  -- From then on guests can neither find nor join it.
+  archived_at timestamptz,
   -- Rises with every published change, so clients can tell newer from older.
   version bigint not null default 0,
   numbering_day date not null default '-infinity',
@@ -166,12 +169,14 @@ create table public.tickets (
   quoted_minutes integer not null,
   -- The ticket's private link. It moves to the replacement when a guest is brought back.
   secret text unique,
-  replaced_by uuid references public.tickets,
+  replaced_by uuid references public.tickets on delete cascade,
   joined_at timestamptz not null,
   -- Later than joined_at for a guest who was brought back.
   issued_at timestamptz not null,
   expires_at timestamptz not null,
   on_my_way_at timestamptz,
+  -- The wait ends here, however often the guest is called again.
+  first_called_at timestamptz,
   called_at timestamptz,
   grace_deadline timestamptz,
   arrived_at timestamptz,
@@ -526,20 +531,27 @@ begin
   delete from auth.users u where u.id = user_id;
 end $$;
 
--- schemas/3-rules/accounts/lock_guest.sql
+-- schemas/3-rules/accounts/is_anothers_visit.sql
 
--- Locks a guest, then each branch where they hold a ticket, in id order so that nothing can deadlock.
-create function private.lock_guest(user_id uuid) returns void
+-- A finished ticket that another account took is in that account's history alone, whoever else followed it.
+create function private.is_anothers_visit(ticket public.tickets) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  if ticket.closed_at is null or ticket.guest_id = auth.uid() then
+    return false;
+  end if;
+  return exists (select from auth.users u where u.id = ticket.guest_id and not u.is_anonymous);
+end $$;
+
+-- schemas/3-rules/accounts/lock_branches_of.sql
+
+-- Locks the branch of each of these tickets, in id order so that two callers cannot deadlock.
+create function private.lock_branches_of(ticket_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
-#variable_conflict use_variable
 declare
   branch_id uuid;
 begin
-  perform private.lock_user(user_id);
-  for branch_id in
-    select distinct t.branch_id from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
-    where h.user_id = user_id order by 1
-  loop
+  for branch_id in select distinct t.branch_id from public.tickets t where t.id = any (ticket_ids) order by 1 loop
     perform private.lock_branch(branch_id);
   end loop;
 end $$;
@@ -555,7 +567,7 @@ end $$;
 
 -- schemas/3-rules/figures/average_wait.sql
 
--- Minutes from joining to the call, for the last 100 guests called within 30 days. Null until there are 5.
+-- Minutes from joining to the first call, for the last 100 guests called within 30 days. Null until there are 5.
 create function private.average_wait(branch_id uuid) returns integer
 language plpgsql stable set search_path = '' as $$
 #variable_conflict use_variable
@@ -565,9 +577,9 @@ begin
   return (
     select round(avg(extract(epoch from recent.waited)) / 60)
     from (
-      select t.called_at - t.joined_at as waited from public.tickets t
-      -- A guest who was brought back counts once, by their first call.
-      where t.branch_id = branch_id and t.called_at > since and t.issued_at = t.joined_at
+      select t.first_called_at - t.joined_at as waited from public.tickets t
+      -- A guest who was brought back counts once.
+      where t.branch_id = branch_id and t.called_at > since and t.replaced_by is null
       order by t.called_at desc limit 100
     ) recent
     having count(*) >= 5
@@ -595,7 +607,7 @@ begin
         count(*) as joins
       from public.tickets t
       where t.branch_id = branch.id and t.service_day in (day - 7, day - 14, day - 21, day - 28)
-        and t.issued_at = t.joined_at
+        and t.replaced_by is null
       group by 1
     ), hours as (
       select hour, coalesce(c.joins, 0) as joins, max(c.joins) over () as busiest
@@ -626,7 +638,7 @@ language plpgsql stable set search_path = '' as $$
 declare
   branch public.branches;
 begin
-  select * into branch from public.branches b where b.id = branch_id;
+  select * into branch from public.branches b where b.id = branch_id and b.archived_at is null;
   if not found then
     raise 'venue_not_found';
   end if;
@@ -1280,6 +1292,9 @@ declare
   refusal text := private.join_refusal(branch, main_line, in_hours, in_main_line);
   waiting integer;
   recent_calls jsonb;
+  opens_at timestamptz := case
+    when not in_hours and branch.queue_state <> 'closed' then private.next_opening(branch, moment)
+  end;
 begin
   select in_main_line + coalesce(sum(private.waiting_count(l.id)), 0) into waiting
   from public.lines l where l.branch_id = branch.id and not l.is_main;
@@ -1299,7 +1314,9 @@ begin
       else 'open'
     end,
     'join_refusal', refusal,
-    'opens_at', case when not in_hours and branch.queue_state <> 'closed' then private.next_opening(branch, moment) end,
+    'opens_at', opens_at,
+    -- An older phone may not know the zone.
+    'opens_at_local', opens_at at time zone branch.timezone,
     'waiting', waiting,
     'wait_minutes', private.wait_minutes(main_line.id, in_main_line + 1),
     'recent_calls', recent_calls,
@@ -1471,7 +1488,7 @@ declare
 begin
   perform private.lock_user(auth.uid());
   branch := private.lock_branch(branch_id);
-  if branch.id is null then
+  if branch.id is null or branch.archived_at is not null then
     raise 'venue_not_found';
   end if;
   draft.guest_id := private.require_user();
@@ -1564,6 +1581,7 @@ begin
 
   update public.tickets t set
     state = 'called', counter_id = counter_id, called_at = moment, arrived_at = null,
+    first_called_at = coalesce(t.first_called_at, moment),
     grace_deadline = moment + (select make_interval(mins => b.grace_minutes) from public.branches b where b.id = t.branch_id)
   where t.id = ticket.id
   returning * into ticket;
@@ -1631,6 +1649,27 @@ begin
   );
 end $$;
 
+-- schemas/3-rules/time/purge_deleted_business.sql
+
+-- Erases a deleted business a little at a time, since years of tickets would outlast a request's time limit.
+create function private.purge_deleted_business() returns void
+language plpgsql set search_path = '' as $$
+declare
+  deleted_id uuid := (select z.id from public.businesses z where z.owner_id is null limit 1);
+  branch_ids uuid[];
+begin
+  if deleted_id is null then
+    return;
+  end if;
+
+  branch_ids := array(select b.id from public.branches b where b.business_id = deleted_id);
+  delete from public.tickets t
+  where t.id = any (array(select batch.id from public.tickets batch where batch.branch_id = any (branch_ids) limit 1000));
+  if not found then
+    delete from public.businesses z where z.id = deleted_id;
+  end if;
+end $$;
+
 -- schemas/3-rules/time/run_timed_work.sql
 
 -- Everything that time alone causes. The host runs it every second.
@@ -1642,6 +1681,8 @@ declare
   ticket public.tickets;
   moved_lines uuid[];
 begin
+  perform private.purge_deleted_business();
+
   -- In id order, so that two runs cannot deadlock.
   for due_branch_id in
     select t.branch_id from public.tickets t where t.grace_deadline <= moment
@@ -1825,6 +1866,8 @@ begin
     raise 'guest_already_back';
   elsif ended.closed_at <= private.bring_back_since() then
     raise 'too_late_to_bring_back';
+  elsif ended.secret is null and not as_served then
+    raise 'guest_erased';
   elsif as_served and ended.called_at is null then
     raise 'ticket_not_called';
   end if;
@@ -2005,40 +2048,54 @@ grant execute on function public.create_business to authenticated;
 -- schemas/5-rpc/delete_account.sql
 
 -- Erases the caller. Their visits stay in each venue's figures, with nothing to say whose they were.
-create function public.delete_account() returns void
+-- `secrets` are the links of tickets that their device took, perhaps under a session that has since been lost.
+create function public.delete_account(secrets text[] default '{}') returns void
 language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
 declare
   user_id uuid := auth.uid();
+  own_ids uuid[];
   ticket public.tickets;
   branch_ids uuid[];
 begin
-  perform private.lock_guest(user_id);
+  perform private.lock_user(user_id);
   if exists (select from public.businesses z where z.owner_id = user_id) then
     raise 'owns_business';
   end if;
 
-  for ticket in select * from public.tickets t where t.guest_id = user_id and t.closed_at is null loop
+  own_ids := array(select t.id from public.tickets t where t.guest_id = user_id or t.secret = any (secrets));
+  perform private.lock_branches_of(own_ids);
+  -- Read again under the locks, with the tickets that these replaced when the guest was brought back.
+  own_ids := array(
+    with recursive own as (
+      select t.id from public.tickets t where t.guest_id = user_id or t.secret = any (secrets)
+      union select t.id from own join public.tickets t on t.replaced_by = own.id
+    )
+    select own.id from own
+  );
+
+  for ticket in select * from public.tickets t where t.id = any (own_ids) and t.closed_at is null loop
     perform private.end_ticket(ticket, 'left');
   end loop;
   with erased as (
     update public.tickets t set display_name = null, note = null, secret = null, guest_id = null
-    where t.guest_id = user_id returning t.branch_id, t.closed_at
+    where t.id = any (own_ids) returning t.branch_id, t.closed_at
   )
   select array_agg(distinct e.branch_id) into branch_ids from erased e where e.closed_at > private.bring_back_since();
   -- A console may still be showing the name under Missed.
   perform private.publish(branch_id) from unnest(branch_ids) branch_id;
 
-  update public.feedback f set comment = null where f.author_id = user_id;
+  update public.feedback f set comment = null where f.author_id = user_id or f.ticket_id = any (own_ids);
   delete from private.invitations i where i.invited_by = user_id or i.email = private.verified_email();
   perform private.drop_user(user_id);
+  delete from public.ticket_holders h where h.ticket_id = any (own_ids);
 end $$;
 
 grant execute on function public.delete_account to authenticated;
 
 -- schemas/5-rpc/delete_business.sql
 
--- Removes a business for good, with its branches, tickets and feedback.
+-- Ends a business for good. It is out of reach at once, and the timed work erases what it held.
 create function public.delete_business(business_id uuid, request_id text default null) returns void
 language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
@@ -2057,8 +2114,10 @@ begin
     raise 'business_has_guests';
   end if;
 
-  delete from public.tickets t where t.branch_id = any (branch_ids);
-  delete from public.businesses z where z.id = business_id;
+  update public.branches b set archived_at = private.now() where b.id = any (branch_ids);
+  delete from private.invitations i where i.branch_id = any (branch_ids);
+  delete from public.staff_members s where s.branch_id = any (branch_ids);
+  update public.businesses z set owner_id = null where z.id = business_id;
 end $$;
 
 grant execute on function public.delete_business to authenticated;
@@ -2078,7 +2137,7 @@ begin
     return;
   end if;
 
-  perform private.lock_guest(h.user_id) from private.handovers h where h.token = token;
+  perform private.lock_user(h.user_id) from private.handovers h where h.token = token;
   -- A guest who has since linked an email of their own is an account, and is never taken over.
   select h.user_id into guest_id from private.handovers h join auth.users u on u.id = h.user_id
   where h.token = token and h.expires_at > private.now() and u.is_anonymous;
@@ -2086,11 +2145,13 @@ begin
     raise 'handover_expired';
   end if;
 
+  perform private.lock_branches_of(array(select h.ticket_id from public.ticket_holders h where h.user_id = guest_id));
   update public.tickets t set guest_id = auth.uid() where t.guest_id = guest_id;
   update public.feedback f set author_id = auth.uid() where f.author_id = guest_id;
   insert into public.ticket_holders as kept
-  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at from public.ticket_holders h
-  where h.user_id = guest_id
+  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at
+  from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
+  where h.user_id = guest_id and not private.is_anothers_visit(t)
   on conflict on constraint ticket_holders_pkey do update
   set platform = excluded.platform, device_token = excluded.device_token where kept.device_token is null;
   perform private.drop_user(guest_id);
@@ -2316,7 +2377,7 @@ begin
     from (
       select t.* from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
       where h.user_id = auth.uid() and t.closed_at is not null and t.replaced_by is null
-        and (t.joined_at, t.id) < (before_time, before)
+        and (t.joined_at, t.id) < (before_time, before) and not private.is_anothers_visit(t)
       order by t.joined_at desc, t.id desc limit page_size + 1
     ) page
     join public.branches b on b.id = page.branch_id
@@ -2498,7 +2559,7 @@ declare
 begin
   perform private.allow_if((select u.is_anonymous from auth.users u where u.id = guest_id));
 
-  insert into private.handovers values (guest_id, private.random_secret(), private.now() + interval '1 hour')
+  insert into private.handovers values (guest_id, private.random_secret(), private.now() + interval '24 hours')
   on conflict (user_id) do update set
     token = case when handovers.expires_at > private.now() then handovers.token else excluded.token end,
     expires_at = excluded.expires_at

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { rpcs as contract } from '../../app/src/api/contract.ts';
-import { broadcastsOf, clock, newAccount, newGuest, newVenue, refusalOf, sql } from './support/world.ts';
+import { broadcastsOf, clock, newAccount, newGuest, newVenue, refusalOf, runTimedWork, sql } from './support/world.ts';
 
 async function visit(venue, guest, outcome = 'served', args = {}) {
   const ticket = await venue.join(args, guest);
@@ -87,6 +87,30 @@ describe('handing over', () => {
     expect(await tablesWith(guest.id)).toEqual([]);
   });
 
+  test('on a shared phone, one account’s visit does not pass to the next', async () => {
+    const [venue, first, phone, next, companion] = [
+      await newVenue(),
+      await newAccount(),
+      await newGuest(),
+      await newAccount(),
+      await newAccount(),
+    ];
+    const { id, secret } = await visit(venue, first);
+    for (const follower of [phone, companion]) await follower.rpc('open_ticket', { secret });
+    await handOver(phone, next);
+
+    expect([await historyOf(next), await historyOf(companion)]).toEqual([[], []]);
+    expect(await refusalOf(next.rpc('get_ticket', { ticket_id: id }))).toBe('not_allowed');
+  });
+
+  test('a ticket taken in a browser and opened in the app joins the app’s history', async () => {
+    const [app, account] = [await newGuest(), await newAccount()];
+    const { secret } = await visit(await newVenue(), await newGuest());
+    await app.rpc('open_ticket', { secret });
+    await handOver(app, account);
+    expect(await historyOf(account)).toHaveLength(1);
+  });
+
   test('keeps both places when each already had one at a branch', async () => {
     const [venue, guest, account] = [await newVenue(), await newGuest(), await newAccount()];
     await Promise.all([venue.join({}, guest), venue.join({}, account)]);
@@ -102,10 +126,10 @@ describe('handing over', () => {
     expect(outcomes.sort()).toEqual(['accepted', 'handover_expired']);
   });
 
-  test('a token lasts an hour, is not revived, and is not a user’s id', async () => {
+  test('a token lasts a day, is not revived, and is not a user’s id', async () => {
     const [guest, account] = [await newGuest(), await newAccount()];
     const old = await guest.rpc('start_handover');
-    await clock.advance('1 hour');
+    await clock.advance('24 hours');
     expect(await refusalOf(account.rpc('finish_handover', old))).toBe('handover_expired');
     await guest.rpc('start_handover');
     expect(await refusalOf(account.rpc('finish_handover', old))).toBe('handover_expired');
@@ -148,6 +172,24 @@ describe('deleting an account', () => {
     expect((await venue.console()).missed).toMatchObject([{ display_name: null }]);
   });
 
+  test('also erases what the device took under a session that it has lost', async () => {
+    const [venue, lost, guest] = [await newVenue(), await newGuest(), await newGuest()];
+    const served = await visit(venue, lost, 'served', { display_name: 'Lost-name' });
+    await lost.rpc('submit_feedback', { ticket_id: served.id, stars: 3, comment: 'Lost-name' });
+    const missed = await visit(venue, lost, 'no_show', { display_name: 'Lost-name' });
+    await venue.act('bring_back', missed);
+
+    await guest.rpc('delete_account', { secrets: [served.secret, missed.secret, 'unknown'] });
+    expect([await tablesWith('Lost-name'), await venue.order()]).toEqual([[], []]);
+  });
+
+  test('an erased guest cannot be put back in line', async () => {
+    const [venue, guest] = [await newVenue(), await newGuest()];
+    const missed = await visit(venue, guest, 'no_show');
+    await guest.rpc('delete_account');
+    expect(await refusalOf(venue.act('bring_back', missed))).toBe('guest_erased');
+  });
+
   test('a companion’s going leaves the guest in line', async () => {
     const [venue, companion] = [await newVenue(), await newGuest()];
     const ticket = await venue.join();
@@ -184,6 +226,10 @@ describe('deleting an account', () => {
 
     expect(await remove()).toBe('accepted');
     await venue.owner.rpc('delete_account');
+    for (const gone of [venue.status(), venue.join()].map(refusalOf)) expect(await gone).toBe('venue_not_found');
+    expect(await coOwner.rpc('list_branches')).toEqual([]);
+    await runTimedWork();
+    await runTimedWork();
     expect(await tablesWith(venue.branch.id)).toEqual([]);
     expect((await other.read(elsewhere)).state).toBe('waiting');
   });

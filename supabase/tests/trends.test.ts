@@ -25,7 +25,7 @@ test('the average wait is from joining to the call, once five have been called, 
   }
   // 4, 8, 12, 16 and 20 minutes. A second call after being brought back is not another wait.
   await clock.advance('50 minutes');
-  await venue.act('call_ticket', await venue.act('bring_back', last));
+  await venue.act('call_again', await venue.act('call_ticket', await venue.act('bring_back', last)));
   expect((await trendsOf(venue)).average_wait_minutes).toBe(12);
 
   await clock.advance('30 days');

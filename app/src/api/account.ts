@@ -1,8 +1,8 @@
 // Signing in and out, with what that means for a guest's tickets.
-import { cached, clearCacheExcept } from '../platform/cache';
+import { cached } from '../platform/cache';
 import { endSession, sessionKind, verifyCode } from './auth';
-import { hasStoredSession, storageKey } from './client';
-import { held, heldTicket, heldTickets, rememberTicket } from './held-tickets';
+import { hasStoredSession } from './client';
+import { held, heldTicket, heldTickets, rememberTicket, takenHere } from './held-tickets';
 import { codeOf } from './refusal';
 import { newRequestId } from './request-id';
 import { rpc } from './rpc';
@@ -49,15 +49,7 @@ export async function signIn(email: string, code: string): Promise<void> {
 export async function signOut(): Promise<void> {
   await finishHandover();
   await endSession();
+  // They are the account's now, and not the next person's to erase.
+  takenHere.set(undefined);
   held.set(heldTickets().filter(({ ticket }) => !ticket.closed_at));
-}
-
-export async function deleteAccount(): Promise<void> {
-  if (hasStoredSession()) {
-    await finishHandover();
-    await rpc('delete_account', {});
-  }
-  clearCacheExcept('locale', 'clock-offset', storageKey);
-  // If this fails, the session is dropped when the server next refuses it.
-  await endSession().catch(() => undefined);
 }

@@ -56,10 +56,8 @@ export function checkSocket(): void {
       () => undefined,
     );
   beat();
-  setTimeout(() => {
-    beat();
-    isChecking = false;
-  }, answerWithinMs);
+  setTimeout(beat, answerWithinMs);
+  setTimeout(() => (isChecking = false), 2 * answerWithinMs);
 }
 
 /** Returns the stop. */

@@ -30,6 +30,8 @@ const venue = v.strictObject({
   status: v.picklist(['open', 'busy', 'closed']),
   join_refusal: v.nullable(v.picklist(['queue_closed', 'queue_paused', 'queue_full'])),
   opens_at: v.nullable(time),
+  /** The same by the venue's clock, with no zone. */
+  opens_at_local: v.nullable(text),
   waiting: count,
   wait_minutes: count,
   recent_calls: v.array(v.strictObject({ number: count, counter_id: v.nullable(id), called_at: time })),
@@ -161,7 +163,7 @@ export const rpcs = {
   },
   start_handover: { args: v.strictObject({}), reply: v.strictObject({ token: text }) },
   finish_handover: { args: v.strictObject({ token: text, ...request }), reply: v.null() },
-  delete_account: { args: v.strictObject({}), reply: v.null() },
+  delete_account: { args: v.strictObject({ secrets: v.optional(v.array(text)) }), reply: v.null() },
 
   delete_business: { args: v.strictObject({ business_id: id, ...request }), reply: v.null() },
   create_business: {

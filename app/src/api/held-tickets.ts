@@ -17,6 +17,9 @@ export interface HeldTicket {
 /** This device's tickets, as last seen. One that has ended stays until the guest has seen how. */
 export const held = cached<HeldTicket[]>('tickets');
 
+/** The links of the latest tickets that this device took itself, so that it can erase them whatever its session. */
+export const takenHere = cached<string[]>('taken-here');
+
 export function heldTickets(): HeldTicket[] {
   return held.get() ?? [];
 }

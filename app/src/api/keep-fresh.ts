@@ -43,7 +43,7 @@ export function keepFresh<Reply>({ subscriptions, read, onRead, onFailure }: Opt
   let timer: ReturnType<typeof setTimeout> | undefined;
   let current = Promise.resolve();
   let next: Promise<void> | undefined;
-  let readsBegun = 0;
+  let [readsBegun, latestAnswered] = [0, 0];
 
   async function readNow(): Promise<void> {
     next = undefined;
@@ -54,7 +54,10 @@ export function keepFresh<Reply>({ subscriptions, read, onRead, onFailure }: Opt
       (reply) => ({ reply }),
       (error: unknown) => ({ code: codeOf(error) }),
     );
-    if (stopped || thisRead !== readsBegun) return;
+    // An overtaken read counts only if it brings the newest answer so far.
+    if (stopped || thisRead < ('reply' in outcome ? latestAnswered : readsBegun)) return;
+    latestAnswered = thisRead;
+    clearTimeout(timer);
 
     // Jitter keeps a crowd from asking all at once.
     const wait = ('reply' in outcome && isLive() ? checkWhileLiveMs : pollMs) * (0.75 + Math.random() / 2);

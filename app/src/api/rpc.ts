@@ -22,10 +22,14 @@ export function rpc<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Prom
 }
 
 /** For calls that any session may make. If the session has been lost, a new one takes its place. */
-export async function guestRpc<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Promise<RpcReply<Name>> {
+export async function guestRpc<Name extends RpcName>(
+  name: Name,
+  args: RpcArgs<Name>,
+  unwanted?: AbortSignal,
+): Promise<RpcReply<Name>> {
   const send = (): Promise<RpcReply<Name>> => ensureSession().then(() => rpc(name, args));
   return send().catch((error: unknown) => {
-    if (codeOf(error) !== 'not_signed_in') throw error;
+    if (codeOf(error) !== 'not_signed_in' || unwanted?.aborted) throw error;
     return send();
   });
 }

@@ -39,6 +39,7 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   ticket_already_called: msg`Someone has already called that guest.`,
   ticket_not_called: msg`That guest hasn’t been called yet.`,
   guest_already_back: msg`That guest already has a new ticket.`,
+  guest_erased: msg`That guest has deleted their ticket.`,
   too_late_to_bring_back: msg`A ticket can be brought back only within an hour.`,
   invalid_alert_position: msg`The alert position must be from 1 to 10.`,
   invalid_device: msg`Alerts couldn’t be set up on this device.`,

@@ -10,7 +10,8 @@ export interface Format {
   digits: (value: number | string) => string;
   /** Such as "1 h 20 min". In Arabic it is in the case that follows "about" or "since". */
   duration: (totalMinutes: number) => string;
-  weekdayAndTime: (moment: string, timeZone: string) => string;
+  /** Of a time that has no zone. */
+  weekdayAndTime: (local: string) => string;
   /** By this device's time zone. */
   dateAndTime: (moment: string) => string;
   /** A time on the wall, given as "13:30", or as a bare hour. */
@@ -60,7 +61,7 @@ export function useFormat(): Format {
     direction: directionOf(locale),
     digits: (value) => inDigitsOf(locale, value),
     duration,
-    weekdayAndTime: (moment, timeZone) => written(moment, { weekday: 'long', ...hourAndMinute, timeZone }),
+    weekdayAndTime: (local) => written(`${local}Z`, { weekday: 'long', ...hourAndMinute, timeZone: 'UTC' }),
     dateAndTime: (moment) => written(moment, { year: 'numeric', month: 'short', day: 'numeric', ...hourAndMinute }),
     clockTime,
     // 2023 began on a Sunday.

@@ -1,10 +1,18 @@
 import BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
+import { scanFromURLAsync } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface PickedImage {
   bytes: number;
   /** The text of each code in it, or null if it is not a picture that can be read. */
   readCodes: () => Promise<string[] | null>;
+}
+
+/** ML Kit is linked only on Android: `react-native.config.js` says why. */
+async function codesAt(uri: string): Promise<string[]> {
+  if (Platform.OS === 'ios') return (await scanFromURLAsync(uri, ['qr'])).map(({ data }) => data ?? '');
+  return (await BarcodeScanning.scan(uri)).map(({ value }) => value ?? '');
 }
 
 /** The system's picker hands over one picture, and so needs no permission. Undefined when none is chosen. */
@@ -13,11 +21,7 @@ export async function pickImage(): Promise<PickedImage | undefined> {
   return (
     picked && {
       bytes: picked.fileSize ?? 0,
-      readCodes: () =>
-        BarcodeScanning.scan(picked.uri).then(
-          (codes) => codes.flatMap(({ value }) => value ?? []),
-          () => null,
-        ),
+      readCodes: () => codesAt(picked.uri).catch(() => null),
     }
   );
 }

@@ -3,9 +3,15 @@ import { AppState } from 'react-native';
 
 /** Fires on coming back to the foreground, and when the network comes or goes. Returns the stop. */
 export function onPresenceChange(listener: () => void): () => void {
+  let network: string | undefined;
   const subscriptions = [
     AppState.addEventListener('change', (state) => state === 'active' && listener()),
-    addNetworkStateListener(listener),
+    addNetworkStateListener(({ type, isConnected }) => {
+      // Android also reports each change of signal strength.
+      const before = network;
+      network = `${type} ${isConnected}`;
+      if (network !== before) listener();
+    }),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

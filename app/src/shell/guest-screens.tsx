@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { GuestLink } from '../api/links';
 import { HistoryScreen } from '../features/history/history-screen';
@@ -35,7 +34,7 @@ function Scanner({ navigation }: At<'Scanner'>): ReactElement {
     else if (link.venue.join_code !== undefined) navigation.replace('Join', link.venue);
     else navigation.replace<'RemoteJoin' | 'Venue'>(link.page === 'join' ? 'RemoteJoin' : 'Venue', link.venue);
   }
-  return <ScannerScreen onLink={open} isShowing={useIsFocused()} />;
+  return <ScannerScreen onLink={open} />;
 }
 
 function Join({ navigation, route: { params } }: At<'Join' | 'RemoteJoin'>): ReactElement {

@@ -1,12 +1,21 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { NavigationContainer, useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { CallWatch } from '../features/ticket/call-watch';
 import { useFormat } from '../i18n/use-format';
+import { IsShowingContext } from '../ui/is-showing';
 import { GoBackContext } from '../ui/top-bar';
 import { businessScreens } from './business-screens';
 import { guestScreens } from './guest-screens';
 import { businessRoutes, linking, type Routes } from './routes';
 import { Stack } from './stack';
+
+function ScreenLayout({ onBack, children }: { onBack: (() => void) | undefined; children: ReactNode }): ReactElement {
+  return (
+    <IsShowingContext.Provider value={useIsFocused()}>
+      <GoBackContext.Provider value={onBack}>{children}</GoBackContext.Provider>
+    </IsShowingContext.Provider>
+  );
+}
 
 export function Navigator(): ReactElement {
   const [links] = useState(linking);
@@ -30,9 +39,7 @@ export function Navigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, route, navigation }) => (
-          <GoBackContext.Provider value={route.name === 'Home' ? undefined : () => navigation.goBack()}>
-            {children}
-          </GoBackContext.Provider>
+          <ScreenLayout onBack={route.name === 'Home' ? undefined : () => navigation.goBack()}>{children}</ScreenLayout>
         )}
       >
         {guestScreens}

@@ -1,4 +1,5 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { ticketPath } from '../api/links';
 import { serverOrigin } from '../platform/server-origin';
 
@@ -23,6 +24,9 @@ export const businessRoutes: string[] = ['Branches', 'Console', 'BranchSettings'
 export function linking(): LinkingOptions<Routes> {
   return {
     prefixes: ['virtualqueue://', serverOrigin()],
+    // The navigator's own gives up after 150 ms, and a slow launch would lose the link.
+    getInitialURL: () =>
+      Promise.race([Linking.getInitialURL(), new Promise<null>((resolve) => setTimeout(resolve, 3000, null))]),
     config: {
       initialRouteName: 'Home',
       screens: {

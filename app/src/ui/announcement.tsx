@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
-/** Unseen. Screen readers speak it whenever it changes: a browser's by the role, and a phone's by the call. */
+/** Unseen. Screen readers speak it whenever it changes. */
 export function Announcement({ children }: { children: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(children), [children]);
+  useAnnouncement(children);
   return (
     <Text role="status" style={{ position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 }}>
       {children}

@@ -7,8 +7,10 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { usePalette } from './theme';
 import { radius, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ id, children }: { id?: string; children: string }): ReactElement {
+  useAnnouncement(children);
   return (
     <Row id={id} role="alert">
       <Icon icon={CircleAlert} ink="danger" size={18} />

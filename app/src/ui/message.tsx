@@ -10,6 +10,7 @@ import { Column } from './stack';
 import { Text } from './text';
 import { softGround, type Tone, usePalette } from './theme';
 import { radius, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 const middle = { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl } as const;
 
@@ -23,6 +24,7 @@ interface Props {
 
 /** The whole of a screen that has one thing to say. */
 export function Message({ icon, tone = 'accent', title, detail, children }: Props): ReactElement {
+  useAnnouncement(title);
   const backgroundColor = softGround(usePalette(), tone);
   return (
     <Column centred gap="lg" style={middle}>

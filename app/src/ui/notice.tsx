@@ -7,6 +7,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { softGround, type Tone, usePalette } from './theme';
 import { radius, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   tone?: Tone;
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function Notice({ tone = 'muted', icon = Info, children, command, action }: Props): ReactElement {
+  useAnnouncement(tone !== 'muted' && children);
   const look = { backgroundColor: softGround(usePalette(), tone), borderRadius: radius.control, padding: space.md };
   return (
     <Row gap="md" role={tone === 'danger' ? 'alert' : 'status'} style={look}>

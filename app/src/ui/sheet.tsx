@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { X } from 'lucide';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useFormat } from '../i18n/use-format';
 import { directionProps } from '../platform/language';
 import { useSafeAreaInsets } from '../platform/screen-frame';
 import { Button } from './button';
+import { IsShowingContext } from './is-showing';
 import { Card, Row } from './stack';
 import { Text } from './text';
 import { usePalette, useTwoColumns } from './theme';
@@ -24,6 +25,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const pointerEvents = useDoubleTapGuard(title) ? 'none' : 'auto';
   const justifyContent = useTwoColumns() ? 'center' : 'flex-end';
+
+  // It would stay on top of the next screen, and that may be a call.
+  const isShowing = useContext(IsShowingContext);
+  useEffect(() => {
+    if (!isShowing) onClose();
+  }, [isShowing, onClose]);
 
   return (
     <Modal

@@ -48,6 +48,11 @@ test.each(['VQ_APP_ID', 'EXPO_PUBLIC_SERVER_URL'])('a build without %s is refuse
   await expect(run(app, { [name]: '' })`expo config`).rejects.toThrow(`Set ${name} to something like`);
 });
 
+test('a release for a plain http server is refused', async () => {
+  const release = { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_SERVER_URL: 'http://queue.example.com' };
+  await expect(run(app, release)`expo config`).rejects.toThrow('an https address');
+});
+
 test('EAS accepts the profiles, and one is a development build', async () => {
   const profiles = EasJsonAccessor.fromProjectPath(app);
   expect(await EasJsonUtils.getBuildProfileNamesAsync(profiles)).toEqual(['development', 'preview', 'production']);
@@ -72,15 +77,11 @@ test.each(['ios', 'android'])('every native module is linked for %s, once', asyn
         'expo-network',
         'expo-splash-screen',
       ],
-      ...[
-        '@maplibre/maplibre-react-native',
-        '@react-native-ml-kit/barcode-scanning',
-        'react-native-mmkv',
-        'react-native-nitro-modules',
-      ],
+      ...['@maplibre/maplibre-react-native', 'react-native-mmkv', 'react-native-nitro-modules'],
       ...['react-native-notify-kit', 'react-native-safe-area-context', 'react-native-screens', 'react-native-svg'],
     ]),
   );
+  expect('@react-native-ml-kit/barcode-scanning' in dependencies).toBe(platform === 'android');
   expect((await autolinking('verify', '--platform', platform)).duplicates).toEqual([]);
 });
 

@@ -19,6 +19,7 @@ jest.mock('expo-camera', () => {
   return {
     Camera: { requestCameraPermissionsAsync: answer, getCameraPermissionsAsync: answer },
     CameraView: 'CameraView',
+    scanFromURLAsync: async () => mockPhone.codesInPicture().map((data) => ({ type: 'qr', data })),
   };
 });
 
@@ -29,13 +30,10 @@ jest.mock('expo-image-picker', () => ({
       : { canceled: true, assets: null },
 }));
 
-// The library's own code runs, over a decoder that reads real pixels.
-require('react-native').NativeModules.BarcodeScanning = {
-  async scan() {
-    const { data, width, height } = require('pngjs').PNG.sync.read(mockPhone.picture);
-    const code = require('jsqr')(new Uint8ClampedArray(data), width, height);
-    return code ? [{ format: 256, value: code.data }] : [];
-  },
+// The library's own code runs, and is linked only on Android.
+const { NativeModules, Platform } = require('react-native');
+NativeModules.BarcodeScanning = Platform.OS === 'android' && {
+  scan: async () => mockPhone.codesInPicture().map((value) => ({ format: 256, value })),
 };
 
 jest.mock('react-native-notify-kit', () => {

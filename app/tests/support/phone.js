@@ -1,3 +1,6 @@
+const jsQR = require('jsqr');
+const { PNG } = require('pngjs');
+
 /** The phone around the app. Tests set it, and the stand-ins for native modules read it. */
 const outOfTheBox = () => ({
   languageTag: 'en-GB',
@@ -19,6 +22,11 @@ const phone = {
   networkListeners,
   sockets,
   reset: () => Object.assign(phone, outOfTheBox()),
+  codesInPicture() {
+    const { data, width, height } = PNG.sync.read(phone.picture);
+    const code = jsQR(new Uint8ClampedArray(data), width, height);
+    return code ? [code.data] : [];
+  },
   setOnline(isOnline) {
     phone.isOnline = isOnline;
     if (!isOnline) sockets.forEach((socket) => socket.terminate());

@@ -1,6 +1,7 @@
 create table public.businesses (
   id uuid primary key default gen_random_uuid(),
-  owner_id uuid not null references public.profiles,
+  -- Null once it has been deleted, until the timed work has erased it.
+  owner_id uuid references public.profiles,
   name text not null,
   created_at timestamptz not null
 );

@@ -19,6 +19,8 @@ create table public.branches (
   queue_state public.queue_state not null default 'open',
   join_code text not null unique,
   created_at timestamptz not null,
+  -- From then on guests can neither find nor join it.
+  archived_at timestamptz,
   -- Rises with every published change, so clients can tell newer from older.
   version bigint not null default 0,
   numbering_day date not null default '-infinity',

@@ -22,12 +22,14 @@ create table public.tickets (
   quoted_minutes integer not null,
   -- The ticket's private link. It moves to the replacement when a guest is brought back.
   secret text unique,
-  replaced_by uuid references public.tickets,
+  replaced_by uuid references public.tickets on delete cascade,
   joined_at timestamptz not null,
   -- Later than joined_at for a guest who was brought back.
   issued_at timestamptz not null,
   expires_at timestamptz not null,
   on_my_way_at timestamptz,
+  -- The wait ends here, however often the guest is called again.
+  first_called_at timestamptz,
   called_at timestamptz,
   grace_deadline timestamptz,
   arrived_at timestamptz,

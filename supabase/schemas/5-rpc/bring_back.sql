@@ -22,6 +22,8 @@ begin
     raise 'guest_already_back';
   elsif ended.closed_at <= private.bring_back_since() then
     raise 'too_late_to_bring_back';
+  elsif ended.secret is null and not as_served then
+    raise 'guest_erased';
   elsif as_served and ended.called_at is null then
     raise 'ticket_not_called';
   end if;

@@ -1,4 +1,4 @@
--- Removes a business for good, with its branches, tickets and feedback.
+-- Ends a business for good. It is out of reach at once, and the timed work erases what it held.
 create function public.delete_business(business_id uuid, request_id text default null) returns void
 language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
@@ -17,8 +17,10 @@ begin
     raise 'business_has_guests';
   end if;
 
-  delete from public.tickets t where t.branch_id = any (branch_ids);
-  delete from public.businesses z where z.id = business_id;
+  update public.branches b set archived_at = private.now() where b.id = any (branch_ids);
+  delete from private.invitations i where i.branch_id = any (branch_ids);
+  delete from public.staff_members s where s.branch_id = any (branch_ids);
+  update public.businesses z set owner_id = null where z.id = business_id;
 end $$;
 
 grant execute on function public.delete_business to authenticated;

@@ -11,7 +11,7 @@ begin
     return;
   end if;
 
-  perform private.lock_guest(h.user_id) from private.handovers h where h.token = token;
+  perform private.lock_user(h.user_id) from private.handovers h where h.token = token;
   -- A guest who has since linked an email of their own is an account, and is never taken over.
   select h.user_id into guest_id from private.handovers h join auth.users u on u.id = h.user_id
   where h.token = token and h.expires_at > private.now() and u.is_anonymous;
@@ -19,11 +19,13 @@ begin
     raise 'handover_expired';
   end if;
 
+  perform private.lock_branches_of(array(select h.ticket_id from public.ticket_holders h where h.user_id = guest_id));
   update public.tickets t set guest_id = auth.uid() where t.guest_id = guest_id;
   update public.feedback f set author_id = auth.uid() where f.author_id = guest_id;
   insert into public.ticket_holders as kept
-  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at from public.ticket_holders h
-  where h.user_id = guest_id
+  select h.ticket_id, auth.uid(), h.platform, h.device_token, h.added_at
+  from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
+  where h.user_id = guest_id and not private.is_anothers_visit(t)
   on conflict on constraint ticket_holders_pkey do update
   set platform = excluded.platform, device_token = excluded.device_token where kept.device_token is null;
   perform private.drop_user(guest_id);

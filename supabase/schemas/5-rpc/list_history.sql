@@ -28,7 +28,7 @@ begin
     from (
       select t.* from public.ticket_holders h join public.tickets t on t.id = h.ticket_id
       where h.user_id = auth.uid() and t.closed_at is not null and t.replaced_by is null
-        and (t.joined_at, t.id) < (before_time, before)
+        and (t.joined_at, t.id) < (before_time, before) and not private.is_anothers_visit(t)
       order by t.joined_at desc, t.id desc limit page_size + 1
     ) page
     join public.branches b on b.id = page.branch_id

@@ -7,7 +7,7 @@ declare
 begin
   perform private.allow_if((select u.is_anonymous from auth.users u where u.id = guest_id));
 
-  insert into private.handovers values (guest_id, private.random_secret(), private.now() + interval '1 hour')
+  insert into private.handovers values (guest_id, private.random_secret(), private.now() + interval '24 hours')
   on conflict (user_id) do update set
     token = case when handovers.expires_at > private.now() then handovers.token else excluded.token end,
     expires_at = excluded.expires_at

@@ -1,7 +1,14 @@
 // All that Join needs a session or a socket for. The guest pages load it after the form is drawn.
 import { findTickets } from '../../api/account';
 import type { RpcArgs, Venue } from '../../api/contract';
-import { activeTicketAt, forgetTicket, heldTickets, rememberTicket } from '../../api/held-tickets';
+import {
+  activeTicketAt,
+  forgetTicket,
+  heldTicket,
+  heldTickets,
+  rememberTicket,
+  takenHere,
+} from '../../api/held-tickets';
 import { channel, keepFresh } from '../../api/keep-fresh';
 import type { VenueKey } from '../../api/links';
 import { publicRpc } from '../../api/public-rpc';
@@ -14,6 +21,8 @@ export async function joinQueue(venue: VenueKey, party: Omit<RpcArgs<'join_queue
     ? guestRpc('join_remotely', { ...party, branch_id: venue.branch_id })
     : guestRpc('join_queue', { ...party, join_code: venue.join_code }));
   const secret = ticket.secret ?? '';
+  // Joining also returns a companion's ticket that this device already follows.
+  if (!heldTicket(secret)) takenHere.set([secret, ...(takenHere.get() ?? [])].slice(0, 100));
   rememberTicket(secret, ticket);
   return secret;
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { ExternalLink, Image } from 'lucide';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useContext, useRef, useState } from 'react';
 import type { GuestLink } from '../../api/links';
 import { useConfig } from '../../api/use-config';
 import { isolate } from '../../i18n/use-format';
@@ -8,6 +8,7 @@ import { openElsewhere } from '../../platform/device';
 import { type PickedImage, pickImage } from '../../platform/pick-image';
 import { serverOrigin } from '../../platform/server-origin';
 import { Button } from '../../ui/button';
+import { IsShowingContext } from '../../ui/is-showing';
 import { RefusalNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
@@ -36,14 +37,9 @@ function ForeignCode({ code, onClose }: { code: Foreign; onClose: () => void }):
   );
 }
 
-interface Props {
-  /** False under another screen, where the camera must be off. */
-  isShowing: boolean;
-  onLink: (link: GuestLink) => void;
-}
-
-export function ScannerScreen({ isShowing, onLink }: Props): ReactElement {
+export function ScannerScreen({ onLink }: { onLink: (link: GuestLink) => void }): ReactElement {
   const { t } = useLingui();
+  const isShowing = useContext(IsShowingContext);
   const publicUrl = useConfig().data?.publicUrl;
   const [problem, setProblem] = useState<string>();
   const [foreign, setForeign] = useState<Foreign>();

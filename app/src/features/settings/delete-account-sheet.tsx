@@ -1,28 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import { Store } from 'lucide';
 import type { ReactElement } from 'react';
-import { deleteAccount } from '../../api/account';
 import { Button } from '../../ui/button';
 import { RefusalNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useRequest } from '../../ui/use-request';
+import { deleteAccount } from './delete-account';
 
 interface Props {
   title: string;
+  isSignedIn: boolean;
   onDeleted: () => void;
   onBusinessMode: () => void;
   onClose: () => void;
 }
 
-export function DeleteAccountSheet({ title, onDeleted, onBusinessMode, onClose }: Props): ReactElement {
+export function DeleteAccountSheet({ title, isSignedIn, onDeleted, onBusinessMode, onClose }: Props): ReactElement {
   const { t } = useLingui();
-  const { send, busy, problem } = useRequest(() => deleteAccount().then(onDeleted));
+  const { send, busy, problem } = useRequest(() => deleteAccount(isSignedIn).then(onDeleted));
 
   return (
     <Sheet title={title} onClose={onClose}>
       {problem !== 'owns_business' && (
-        <Text ink="muted">{t`You leave any line that you joined. Your name, notes, comments and history are erased for good. Venues keep only counts, times and stars, with nothing to say that they were yours.`}</Text>
+        <Text ink="muted">{t`You leave any line that you joined on this device or account, but a ticket opened by its link stays with whoever took it. Your name, notes, comments and history are erased for good. Venues keep only counts, times and stars, with nothing to say that they were yours.`}</Text>
       )}
       <RefusalNotice code={problem} />
       {problem === 'owns_business' ? (

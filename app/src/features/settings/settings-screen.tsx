@@ -72,6 +72,7 @@ export function SettingsScreen({ onSignIn, onHistory, onBusinessMode }: Props): 
       {deletion === 'asking' && (
         <DeleteAccountSheet
           title={deleteLabel}
+          isSignedIn={Boolean(session.account)}
           onDeleted={() => setDeletion('done')}
           onBusinessMode={goToBusiness}
           onClose={() => setDeletion(undefined)}

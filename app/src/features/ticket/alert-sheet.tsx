@@ -1,16 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { BellRing } from 'lucide';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { Button } from '../../ui/button';
 import { choosesBy } from '../../ui/choices';
 import { Sheet } from '../../ui/sheet';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
 import { minTarget, pressedOpacity, radius, space } from '../../ui/tokens';
-import { askForAlerts, useAlertPermission } from './use-alert-permission';
 
 const positions = [
   [1, 2, 3, 4, 5],
@@ -54,9 +51,6 @@ export function AlertSheet({ position: chosen, onChoose, onClose }: Props): Reac
         ))}
       </Column>
       <Text ink="muted">{t`You’re alerted once at that place, and again when you’re called, as long as this screen is open.`}</Text>
-      {useAlertPermission() === 'undecided' && (
-        <Button kind="secondary" icon={BellRing} label={t`Turn on notifications`} onPress={askForAlerts} />
-      )}
     </Sheet>
   );
 }

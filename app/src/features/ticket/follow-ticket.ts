@@ -46,9 +46,10 @@ export const followTicket = fromCallback<EventObject, { secret: string; ticket?:
     );
   }
 
+  const stopping = new AbortController();
   const { refresh, stop } = keepFresh({
     subscriptions,
-    read: () => guestRpc('open_ticket', { secret }),
+    read: () => guestRpc('open_ticket', { secret }, stopping.signal),
     onRead: (reply) => {
       report({ type: 'read', reply });
       // The next read tries again.
@@ -59,6 +60,7 @@ export const followTicket = fromCallback<EventObject, { secret: string; ticket?:
   const stopHearing = i18n.on('change', () => void refresh());
   return () => {
     stop();
+    stopping.abort();
     stopHearing();
   };
 });

@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { BellOff, BellRing, Clock } from 'lucide';
 import type { ReactElement } from 'react';
 import type { Ticket } from '../../api/contract';
+import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { isAlmostDue } from './alert-guest';
-import { useAlertPermission } from './use-alert-permission';
+import { askForAlerts, useAlertPermission } from './use-alert-permission';
 
 /** The one thing most worth saying under a waiting ticket. */
-export function WaitingNotice({ ticket }: { ticket: Ticket }): ReactElement {
+function Advice({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
   const permission = useAlertPermission();
 
@@ -31,4 +32,16 @@ export function WaitingNotice({ ticket }: { ticket: Ticket }): ReactElement {
     );
   }
   return <Text ink="muted" centred>{t`Wait anywhere. Keep this screen open to see when you’re called.`}</Text>;
+}
+
+export function WaitingNotice({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <>
+      <Advice ticket={ticket} />
+      {useAlertPermission() === 'undecided' && (
+        <Button kind="secondary" icon={BellRing} label={t`Turn on notifications`} onPress={askForAlerts} />
+      )}
+    </>
+  );
 }

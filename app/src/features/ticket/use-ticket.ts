@@ -28,10 +28,15 @@ function follow(secret: string): () => void {
     if (--shared.users > 0) return;
     // Not at once, so that a screen taking over keeps what is known.
     shared.stopTimer = setTimeout(() => {
-      running.delete(secret);
+      if (running.get(secret) === shared) running.delete(secret);
       shared.actor.stop();
     }, 250);
   };
+}
+
+export function stopFollowingTickets(): void {
+  running.forEach(({ actor }) => actor.stop());
+  running.clear();
 }
 
 export function useTicket(secret: string): [SnapshotFrom<typeof ticketMachine>, (action: GuestAction) => void] {

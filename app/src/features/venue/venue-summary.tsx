@@ -63,7 +63,7 @@ export function WhyNotNow({ venue, refusal }: { venue: Venue; refusal: string | 
   const sentence = useRefusalSentence();
   if (!refusal) return null;
 
-  const opening = venue.opens_at && weekdayAndTime(venue.opens_at, venue.timezone);
+  const opening = venue.opens_at_local && weekdayAndTime(venue.opens_at_local);
   if (refusal === 'remote_join_off') return <Notice>{sentence(refusal)}</Notice>;
   return (
     <Notice tone="warning" icon={Clock}>

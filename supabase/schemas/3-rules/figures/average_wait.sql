@@ -1,4 +1,4 @@
--- Minutes from joining to the call, for the last 100 guests called within 30 days. Null until there are 5.
+-- Minutes from joining to the first call, for the last 100 guests called within 30 days. Null until there are 5.
 create function private.average_wait(branch_id uuid) returns integer
 language plpgsql stable set search_path = '' as $$
 #variable_conflict use_variable
@@ -8,9 +8,9 @@ begin
   return (
     select round(avg(extract(epoch from recent.waited)) / 60)
     from (
-      select t.called_at - t.joined_at as waited from public.tickets t
-      -- A guest who was brought back counts once, by their first call.
-      where t.branch_id = branch_id and t.called_at > since and t.issued_at = t.joined_at
+      select t.first_called_at - t.joined_at as waited from public.tickets t
+      -- A guest who was brought back counts once.
+      where t.branch_id = branch_id and t.called_at > since and t.replaced_by is null
       order by t.called_at desc limit 100
     ) recent
     having count(*) >= 5

@@ -17,7 +17,7 @@ begin
         count(*) as joins
       from public.tickets t
       where t.branch_id = branch.id and t.service_day in (day - 7, day - 14, day - 21, day - 28)
-        and t.issued_at = t.joined_at
+        and t.replaced_by is null
       group by 1
     ), hours as (
       select hour, coalesce(c.joins, 0) as joins, max(c.joins) over () as busiest

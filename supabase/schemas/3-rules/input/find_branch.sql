@@ -3,7 +3,7 @@ language plpgsql stable set search_path = '' as $$
 declare
   branch public.branches;
 begin
-  select * into branch from public.branches b where b.id = branch_id;
+  select * into branch from public.branches b where b.id = branch_id and b.archived_at is null;
   if not found then
     raise 'venue_not_found';
   end if;

@@ -10,6 +10,9 @@ declare
   refusal text := private.join_refusal(branch, main_line, in_hours, in_main_line);
   waiting integer;
   recent_calls jsonb;
+  opens_at timestamptz := case
+    when not in_hours and branch.queue_state <> 'closed' then private.next_opening(branch, moment)
+  end;
 begin
   select in_main_line + coalesce(sum(private.waiting_count(l.id)), 0) into waiting
   from public.lines l where l.branch_id = branch.id and not l.is_main;
@@ -29,7 +32,9 @@ begin
       else 'open'
     end,
     'join_refusal', refusal,
-    'opens_at', case when not in_hours and branch.queue_state <> 'closed' then private.next_opening(branch, moment) end,
+    'opens_at', opens_at,
+    -- An older phone may not know the zone.
+    'opens_at_local', opens_at at time zone branch.timezone,
     'waiting', waiting,
     'wait_minutes', private.wait_minutes(main_line.id, in_main_line + 1),
     'recent_calls', recent_calls,

@@ -9,7 +9,7 @@ declare
 begin
   perform private.lock_user(auth.uid());
   branch := private.lock_branch(branch_id);
-  if branch.id is null then
+  if branch.id is null or branch.archived_at is not null then
     raise 'venue_not_found';
   end if;
   draft.guest_id := private.require_user();

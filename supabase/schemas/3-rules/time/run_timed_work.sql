@@ -7,6 +7,8 @@ declare
   ticket public.tickets;
   moved_lines uuid[];
 begin
+  perform private.purge_deleted_business();
+
   -- In id order, so that two runs cannot deadlock.
   for due_branch_id in
     select t.branch_id from public.tickets t where t.grace_deadline <= moment
