@@ -1,5 +1,17 @@
 import { newEmail } from '../test-support/server.ts';
-import { button, expect, field, heading, joinLine, openConsole, position, row, signIn, test } from './fixtures.ts';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  joinLine,
+  keptOffline,
+  openConsole,
+  position,
+  row,
+  signIn,
+  test,
+} from './fixtures.ts';
 
 async function visit(page, server, name, outcome = 'served') {
   const venue = await server.venue({ name });
@@ -133,4 +145,15 @@ test('an owner is told to delete the business first, and can', async ({ server, 
   await deleteAccount();
   await expect(owner.getByText('Your data has been deleted.')).toBeVisible();
   expect(await server.sql('select from auth.users where email = $1', venue.email)).toEqual([]);
+});
+
+test('Settings opened with no network recovers by itself', async ({ server, newPage }) => {
+  const guest = await newPage();
+  await guest.goto(server.url);
+  await keptOffline(guest);
+  await guest.context().setOffline(true);
+  await guest.goto(`${server.url}/settings`);
+  await expect(row(guest, /^No connection/)).toBeVisible();
+  await guest.context().setOffline(false);
+  await expect(row(guest, /^Sign in/)).toBeVisible();
 });

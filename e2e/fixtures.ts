@@ -85,7 +85,11 @@ export async function joinLine(page, server, venue, name = 'Sam') {
 
 export async function pickImage(page, buffer, label = 'Pick image') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
-  await chooser.setFiles({ name: 'picture', mimeType: 'image/png', buffer });
+  await chooser.setFiles({
+    name: 'picture',
+    mimeType: buffer.includes('<svg') ? 'image/svg+xml' : 'image/png',
+    buffer,
+  });
 }
 
 export async function expectAccessible(page) {

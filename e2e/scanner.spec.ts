@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
+import { renderSVG } from 'uqr';
 import { launchOptions, phone } from '../test-support/browser.ts';
 import { filmOf, pictureOf } from '../test-support/qr.ts';
 import {
@@ -73,6 +74,7 @@ test('over plain http there is no camera, and pictures of every kind are read', 
     pictureOf([link], (grey) => [0, 0, 0, grey < 128 ? 255 : 0]),
     pictureOf(['WIFI:S:Cafe;;', link]),
     pictureOf([link.toUpperCase()]),
+    Buffer.from(renderSVG(link)),
   ]) {
     await guest.goto(`http://venue.test:${server.port}/scan`, { waitUntil: 'networkidle' });
     await expect(heading(guest, 'The camera can’t be used here')).toBeVisible();

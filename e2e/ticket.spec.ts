@@ -1,4 +1,17 @@
-import { button, expect, heading, joinLine, keptOffline, position, row, scan, test } from './fixtures.ts';
+import { desktop } from '../test-support/browser.ts';
+import {
+  button,
+  expect,
+  heading,
+  joinLine,
+  joinUrl,
+  keptOffline,
+  position,
+  row,
+  scan,
+  test,
+  venueUrl,
+} from './fixtures.ts';
 
 const comeBack = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
@@ -193,4 +206,80 @@ test('an ending that came while the guest was away waits on Home until it is see
   }
   // These two can still be brought back.
   await expect(row(guest, /Number 1/)).toHaveText([/^removed/, /^no_show/]);
+});
+
+test('after a reload, the ticket asks for the tap that sound needs', async ({ server, newPage }) => {
+  const guest = await joinLine(await newPage(), server, await server.venue());
+  await guest.reload();
+  await button(guest, 'Tap to turn on the sound').click();
+  await expect(button(guest, 'Tap to turn on the sound')).toHaveCount(0);
+});
+
+test('Back leaves a ticket that was reloaded, and a call interrupts only once', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await guest.goto(server.url);
+  await row(guest, /Number 1/).click();
+  await guest.reload();
+  await expect(position(guest)).toHaveText('1');
+  await guest.goBack();
+  await expect(heading(guest, 'Your tickets')).toBeVisible();
+
+  await guest.goto(venueUrl(server, venue));
+  await expect(button(guest, 'Open your ticket')).toBeVisible();
+  await venue.here('call_next');
+  await expect(guest.getByRole('timer')).toBeVisible();
+  await guest.goBack();
+  await expect(button(guest, 'Open your ticket')).toBeVisible();
+  await guest.waitForLoadState('networkidle');
+  await expect(guest).toHaveURL(venueUrl(server, venue));
+});
+
+test('on a stalled network, scanning again opens the ticket without waiting for a time limit', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await guest.route('**/rpc/*', () => undefined);
+  let hasGivenUp = false;
+  await guest.goto(joinUrl(server, venue));
+  guest.on('requestfailed', () => (hasGivenUp = true));
+  await expect(position(guest)).toHaveText('1');
+  expect(hasGivenUp).toBe(false);
+});
+
+test('joining again takes the missed ticket off Home', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage(), server, venue);
+  await venue.act('close_ticket', await venue.here('call_next'), { outcome: 'no_show' });
+  await joinLine(guest, server, venue);
+  await guest.goto(server.url);
+  await expect(row(guest, /Number/)).toHaveText([/Number 2/]);
+});
+
+test('a phone on its side shows the position, and then the countdown, without scrolling', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue();
+  const guest = await joinLine(await newPage({ viewport: { width: 667, height: 320 } }), server, venue);
+  await expect(position(guest)).toBeInViewport({ ratio: 1 });
+  await expect(guest.getByText('About 10 min', { exact: true })).toBeInViewport({ ratio: 1 });
+  await venue.here('call_next');
+  await expect(guest.getByRole('timer')).toBeInViewport({ ratio: 1 });
+  await expect(guest.getByTestId('ticket-number')).toBeInViewport({ ratio: 1 });
+});
+
+test('the ticket works by keyboard, and the focus is never dropped', async ({ server, newPage }) => {
+  const guest = await joinLine(await newPage(desktop), server, await server.venue());
+  await expect(guest.getByRole('main')).toBeFocused();
+  await row(guest, /^Alert me/).press('Enter');
+  await guest.getByRole('radio', { checked: true }).press('ArrowRight');
+  await guest.keyboard.press('Space');
+  await expect(button(guest, 'Alert me when I’m number 4 in line')).toBeFocused();
+  await button(guest, "I'm on my way").press('Enter');
+  await expect(guest.getByRole('main')).toBeFocused();
+  await guest.getByRole('link', { name: 'Home' }).press('Enter');
+  await expect(heading(guest, 'Your tickets')).toBeVisible();
 });

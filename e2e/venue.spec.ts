@@ -177,3 +177,14 @@ test('a broken venue link says so', async ({ server, newPage }) => {
     await expect(guest.getByText('This link is incomplete, or the venue is no longer here.')).toBeVisible();
   }
 });
+
+test('a code that was replaced after the scan does not stop a remote join', async ({ server, newPage }) => {
+  const [venue, guest] = [await server.venue(), await newPage()];
+  await guest.goto(joinUrl(server, venue));
+  await button(guest, 'Venue details').click();
+  await server.sql('update branches set join_code = reverse(join_code) where id = $1', venue.branch.id);
+  await button(guest, 'Join the line').click();
+  await field(guest, 'Your name').fill('Sam');
+  await button(guest, 'Take my place').click();
+  await expect(position(guest)).toHaveText('1');
+});

@@ -7,7 +7,7 @@ import { VenueScreen } from '../src/features/venue/venue-screen';
 import { Root } from '../src/shell/root';
 import { Failed, Loading } from '../src/ui/message';
 import { Screen } from '../src/ui/screen';
-import { GoHomeContext } from '../src/ui/top-bar';
+import { HomeLinkContext } from '../src/ui/top-bar';
 import type * as Later from './guest-later';
 import { keepOffline } from './keep-offline';
 import { mount } from './mount';
@@ -57,9 +57,6 @@ function GuestPages({ firstLink, firstRead }: Props): ReactElement {
 
   useEffect(() => {
     if (firstLink.page === 'ticket') void loadApi().catch(() => undefined);
-    const onHashChange = (): void => location.reload();
-    addEventListener('hashchange', onHashChange);
-    return () => removeEventListener('hashchange', onHashChange);
   }, [firstLink, loadApi]);
 
   function showTicket(secret: string): void {
@@ -67,10 +64,15 @@ function GuestPages({ firstLink, firstRead }: Props): ReactElement {
     setLink({ page: 'ticket', secret });
   }
 
+  function showCall(secret: string): void {
+    if (link.page !== 'ticket' || link.secret !== secret) history.pushState(null, '', ticketPath(secret));
+    setLink({ page: 'ticket', secret });
+  }
+
   const source = { firstRead, loadApi, onTicket: showTicket };
   return (
     <Root>
-      <GoHomeContext.Provider value={goHome}>
+      <HomeLinkContext.Provider value="/">
         {link.page === 'join' && <JoinScreen {...source} venueKey={link.venue} onVenue={goToVenue} />}
         {link.page === 'venue' && (
           <VenueScreen
@@ -81,12 +83,14 @@ function GuestPages({ firstLink, firstRead }: Props): ReactElement {
           />
         )}
         {link.page === 'ticket' && <TicketPage secret={link.secret} loaded={loaded} />}
-        {typeof loaded === 'object' && <loaded.CallWatch onCalled={showTicket} />}
-      </GoHomeContext.Provider>
+        {typeof loaded === 'object' && <loaded.CallWatch onCalled={showCall} />}
+      </HomeLinkContext.Provider>
     </Root>
   );
 }
 
 export function show(firstLink: GuestLink, firstRead: Promise<Venue> | undefined): void {
+  // The entry that Back leads to may be any page, or the app's.
+  addEventListener('popstate', () => location.reload());
   mount(GuestPages, { firstLink, firstRead });
 }

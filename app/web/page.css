@@ -10,6 +10,11 @@ body,
   display: flex;
 }
 
+/* It takes the focus only so that reading starts there. */
+main:focus {
+  outline: none;
+}
+
 svg {
   flex-shrink: 0;
 }

@@ -10,7 +10,15 @@ const get = (path, headers = {}) => fetch(server.url + path, { headers });
 const scriptOf = async (path) => /<script[^>]* src="([^"]+)"/.exec(await (await get(path)).text())[1];
 
 test('guest links get the light page, and every other page the app', async () => {
-  for (const path of ['/j/ABCDEFGHJK', '/j/ABCDEFGHJK/', '/j/ABCDEFGHJK?from=poster', '/t', '/v/any', '/v/any/join']) {
+  for (const path of [
+    '/j/ABCDEFGHJK',
+    '/j/ABCDEFGHJK/',
+    '/j/ABCDEFGHJK?from=poster',
+    '/J/ABCDEFGHJK',
+    '/t',
+    '/v/any',
+    '/v/any/join',
+  ]) {
     expect(await scriptOf(path)).toMatch(/^\/assets\/guest-/);
   }
   for (const path of ['/', '/business', '/business/any/settings'])

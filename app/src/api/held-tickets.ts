@@ -44,7 +44,13 @@ export function rememberTicket(secret: string, ticket: Ticket): void {
   const seen = { ticket, updatedAt: Date.now() };
   if (ticket.stars !== null) forgetTicket(secret);
   else if (heldTicket(secret)) noteOnTicket(secret, seen);
-  else if (!ticket.closed_at) held.set([{ secret, locale: currentLocale(), ...seen }, ...heldTickets()]);
+  else if (!ticket.closed_at) {
+    // A guest who has joined again cannot be brought back as well.
+    const others = heldTickets().filter(
+      (entry) => entry.ticket.branch_id !== ticket.branch_id || !mayBeBroughtBack(entry.ticket),
+    );
+    held.set([{ secret, locale: currentLocale(), ...seen }, ...others]);
+  }
 }
 
 /** Staff can undo a no-show or a removal for an hour, and the guest needs the ticket for that. */

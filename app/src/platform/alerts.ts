@@ -30,6 +30,10 @@ export async function askToAlert(): Promise<void> {
   hasAsked.set(true);
 }
 
+/** Only a browser holds sound back until a tap. */
+export const canSound = (): boolean => true;
+export const onSoundChange: (listener: () => void) => () => void = () => () => undefined;
+
 async function chime(): Promise<void> {
   Vibration.vibrate([0, 200, 100, 200]);
   await setAudioModeAsync({ interruptionMode: 'mixWithOthers' });

@@ -2,8 +2,23 @@ import type { Alert, AlertPermission } from './alerts';
 
 let audio: AudioContext | undefined;
 
-// A page may make a sound only after a tap.
-addEventListener('click', () => void (audio ??= new AudioContext()).resume().catch(() => undefined), true);
+const soundWatchers = new Set<() => void>();
+
+// A page may make a sound only after a tap, and an iPhone wants another after each time away.
+function unlockSound(): void {
+  audio ??= Object.assign(new AudioContext(), { onstatechange: () => soundWatchers.forEach((watcher) => watcher()) });
+  audio.resume().catch(() => undefined);
+}
+addEventListener('click', unlockSound, true);
+
+export function canSound(): boolean {
+  return audio?.state === 'running';
+}
+
+export function onSoundChange(watcher: () => void): () => void {
+  soundWatchers.add(watcher);
+  return () => void soundWatchers.delete(watcher);
+}
 
 /** Plain http has no notifications, and nor has Safari on an iPhone. */
 export function alertPermission(): Promise<AlertPermission> {
@@ -29,7 +44,7 @@ function chime(context: AudioContext): void {
 
 /** A chime, and for a page that is out of sight, a notification too. */
 export async function raiseAlert({ id, title, body }: Alert): Promise<void> {
-  if (audio?.state === 'running') {
+  if (audio && canSound()) {
     chime(audio);
     if ('vibrate' in navigator) navigator.vibrate([200, 100, 200]);
   }

@@ -2,6 +2,8 @@ import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 /** The most that an iPhone's canvas takes. */
 const longestSide = 4096;
+/** A drawing, such as an SVG, may give a size too small to read. */
+const leastLongSide = 600;
 // Left alone, the decoder would fetch itself from a CDN.
 const overrides = { locateFile: (): string => wasmUrl };
 
@@ -14,7 +16,8 @@ export async function codesIn(source: CanvasImageSource, width: number, height: 
     throw error;
   });
 
-  const scale = Math.min(1, longestSide / Math.max(width, height));
+  const long = Math.max(width, height);
+  const scale = Math.min(Math.max(long, leastLongSide), longestSide) / long;
   const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
   const canvas = Object.assign(document.createElement('canvas'), size);
   const drawing = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;

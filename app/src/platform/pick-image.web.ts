@@ -2,8 +2,13 @@ import { codesIn } from './decode-codes.web';
 import type { PickedImage } from './pick-image';
 
 async function readCodes(file: File): Promise<string[] | null> {
-  const picture = await createImageBitmap(file).catch(() => null);
-  return picture && codesIn(picture, picture.width, picture.height).finally(() => picture.close());
+  const picture = Object.assign(new Image(), { src: URL.createObjectURL(file) });
+  const isPicture = await picture.decode().then(
+    () => true,
+    () => false,
+  );
+  URL.revokeObjectURL(picture.src);
+  return isPicture ? codesIn(picture, picture.width, picture.height) : null;
 }
 
 // Safari may drop an input that nothing holds while its picker is open.

@@ -1,9 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { startLocale } from '../i18n/locale';
 import { onPresenceChange } from '../platform/presence';
 import { Navigator } from './navigator';
 import { Root } from './root';
+
+// What is stale or has failed is read again on coming back, and when the network returns.
+focusManager.setEventListener((onFocus) => onPresenceChange(() => onFocus()));
 
 export function App(): ReactElement {
   // Failures are shown at once with a way to retry, offline or not.

@@ -20,6 +20,11 @@ export type Routes = {
 
 export const businessRoutes: string[] = ['Branches', 'Console', 'BranchSettings'] satisfies (keyof Routes)[];
 
+/** Messaging apps add a query to a link, and QR generators may write it in capitals. */
+function plainPath(path: string): string {
+  return path.replace(/\?[^#]*/, '').replace(/^\/?\w+/, (page) => page.toLowerCase());
+}
+
 /** The navigator has no notion of a `#`, so a ticket's secret is moved in and out of the path. */
 export function linking(): LinkingOptions<Routes> {
   return {
@@ -44,9 +49,7 @@ export function linking(): LinkingOptions<Routes> {
         BranchSettings: 'business/:branchId/settings',
       },
     },
-    // Messaging apps add a query to the links that they pass on.
-    getStateFromPath: (path, config) =>
-      getStateFromPath(path.replace(/\?[^#]*/, '').replace(/^\/?t\/?#/, '/t/'), config),
+    getStateFromPath: (path, config) => getStateFromPath(plainPath(path).replace(/^\/?t\/?#/, '/t/'), config),
     getPathFromState: (state, config) =>
       getPathFromState(state, config).replace(/^\/t\/(.*)/, (_, secret: string) => ticketPath(secret)),
   };

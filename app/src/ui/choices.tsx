@@ -1,25 +1,15 @@
 import { type IconNode, Square, SquareCheck } from 'lucide';
 import type { ReactElement } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { choiceKeys } from '../platform/keyboard';
 import { Icon } from './icon';
+import { Radio } from './radio';
 import { Row } from './stack';
 import { Text } from './text';
 import { type Tone, usePalette } from './theme';
 import { minTarget, pressedOpacity, radius, space } from './tokens';
 
 const target = { flexDirection: 'row', alignItems: 'center', minHeight: minTarget } as const;
-
-/** In a browser these controls answer to Space, which Pressable gives only to buttons. */
-export function choosesBy(choose: () => void): object {
-  return {
-    onPress: choose,
-    onKeyDown: (event: KeyboardEvent) => {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      choose();
-    },
-  };
-}
 
 interface SegmentedProps<Value> {
   label: string;
@@ -44,25 +34,23 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>): R
       {options.map(({ tone = 'accent', ...option }) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Radio
             key={option.value}
-            role="radio"
-            aria-checked={isChosen}
+            isChosen={isChosen}
             disabled={disabled}
-            {...choosesBy(() => isChosen || disabled || onChange(option.value))}
-            style={({ pressed }) => [
+            onChoose={() => isChosen || onChange(option.value)}
+            style={[
               target,
               { flexGrow: 1, justifyContent: 'center', gap: space.xs + 2, paddingHorizontal: space.sm },
               { borderRadius: radius.control, borderWidth: 2, borderColor: isChosen ? palette[tone] : 'transparent' },
               isChosen && { backgroundColor: paper },
-              pressed && { opacity: pressedOpacity },
             ]}
           >
             {option.icon && <Icon icon={option.icon} ink={isChosen ? tone : 'muted'} size={18} />}
             <Text variant="label" ink={isChosen ? tone : 'muted'}>
               {option.label}
             </Text>
-          </Pressable>
+          </Radio>
         );
       })}
     </Row>
@@ -81,7 +69,8 @@ export function Checkbox({ label, checked, onChange, style }: CheckboxProps): Re
     <Pressable
       role="checkbox"
       aria-checked={checked}
-      {...choosesBy(() => onChange(!checked))}
+      onPress={() => onChange(!checked)}
+      {...choiceKeys(() => onChange(!checked))}
       style={({ pressed }) => [target, { gap: space.sm }, pressed && { opacity: pressedOpacity }, style]}
     >
       <Icon icon={checked ? SquareCheck : Square} ink={checked ? 'accent' : 'muted'} size={24} />

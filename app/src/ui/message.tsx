@@ -51,12 +51,23 @@ export function Loading(): ReactElement {
   return <ActivityIndicator aria-label={t`Loading`} size="large" color={usePalette().accent} style={middle} />;
 }
 
-export function Failed({ code, onRetry }: { code: string; onRetry?: () => void }): ReactElement {
+interface FailedProps {
+  code: string;
+  onRetry?: () => void;
+  /** The way out, when trying again cannot help. */
+  onLeave?: () => void;
+}
+
+export function Failed({ code, onRetry, onLeave }: FailedProps): ReactElement {
   const { t } = useLingui();
   const detail = useRefusalSentence()(code);
 
   if (!isConnectionProblem(code))
-    return <Message icon={CircleAlert} tone="warning" title={t`This can’t be opened`} detail={detail} />;
+    return (
+      <Message icon={CircleAlert} tone="warning" title={t`This can’t be opened`} detail={detail}>
+        {onLeave && <Button kind="secondary" label={t`Home`} onPress={onLeave} />}
+      </Message>
+    );
   return (
     <Message icon={WifiOff} tone="warning" title={t`No connection`} detail={detail}>
       {onRetry && <Button kind="secondary" icon={RotateCw} label={t`Try again`} onPress={onRetry} />}

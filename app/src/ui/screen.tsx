@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useKeptFocus } from '../platform/keyboard';
 import { useSafeAreaInsets, useScreenFrame } from '../platform/screen-frame';
+import { IsShowingContext } from './is-showing';
 import { usePalette } from './theme';
 import { space, widths } from './tokens';
 import { TopBar } from './top-bar';
@@ -25,6 +27,8 @@ export function Screen({ title, tabTitle, actions, wide, fixed, scrollKey, foote
   const { ground, isDark } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   useScreenFrame(tabTitle ?? title ?? 'Virtual Queue', ground, isDark);
+  const main = useRef<View>(null);
+  useKeptFocus(main, useContext(IsShowingContext));
 
   const centred = { width: '100%', maxWidth: wide ? widths.wide : widths.narrow, alignSelf: 'center' } as const;
   const padded = [centred, { paddingHorizontal: space.lg, gap: space.lg }];
@@ -35,7 +39,7 @@ export function Screen({ title, tabTitle, actions, wide, fixed, scrollKey, foote
         <View style={centred}>
           <TopBar title={title} actions={actions} />
         </View>
-        <View role="main" style={{ flex: 1 }}>
+        <View ref={main} role="main" tabIndex={-1} style={{ flex: 1 }}>
           {fixed ? (
             <View style={[padded, { flex: 1 }]}>{children}</View>
           ) : (

@@ -2,11 +2,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Star } from 'lucide';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { choosesBy } from './choices';
 import { Icon } from './icon';
+import { Radio } from './radio';
 import { Row } from './stack';
-import { pressedOpacity, space } from './tokens';
+import { space } from './tokens';
 
 const scale = [1, 2, 3, 4, 5];
 
@@ -40,16 +39,16 @@ export function StarsChoice({ label, stars, onChange }: ChoiceProps): ReactEleme
   return (
     <Row role="radiogroup" aria-label={label} style={{ gap: 0, justifyContent: 'center' }}>
       {scale.map((star) => (
-        <Pressable
+        <Radio
           key={star}
-          role="radio"
-          aria-label={labelOf(star)}
-          aria-checked={star === stars}
-          {...choosesBy(() => onChange(star))}
-          style={({ pressed }) => [{ padding: space.xs + 2 }, pressed && { opacity: pressedOpacity }]}
+          label={labelOf(star)}
+          isChosen={star === stars}
+          takesTab={star === (stars || 1)}
+          onChoose={() => onChange(star)}
+          style={{ padding: space.xs + 2 }}
         >
           <OneStar isLit={star <= stars} size={38} />
-        </Pressable>
+        </Radio>
       ))}
     </Row>
   );

@@ -1,37 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
 import { ArrowLeft, ArrowRight, Languages } from 'lucide';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { chooseLocale, languageNames } from '../i18n/locale';
 import { useFormat } from '../i18n/use-format';
 import { Button } from './button';
 import { Logo } from './logo';
 import { Row } from './stack';
 import { Text } from './text';
-import { minTarget, pressedOpacity, space } from './tokens';
+import { minTarget, space } from './tokens';
 
 /** Set by the navigator on screens that have another beneath them. */
 export const GoBackContext = createContext<(() => void) | undefined>(undefined);
 
-/** Set on the guest pages, which have no screen beneath them. */
-export const GoHomeContext = createContext<(() => void) | undefined>(undefined);
+/** Home's address, on the guest pages, which have no screen beneath them. */
+export const HomeLinkContext = createContext<string | undefined>(undefined);
 
 function Mark(): ReactElement {
   const { t } = useLingui();
-  const goHome = useContext(GoHomeContext);
-  const target = { width: minTarget, height: minTarget, alignItems: 'center', justifyContent: 'center' } as const;
-  const logo = <Logo size={28} />;
-
-  if (!goHome) return <View style={target}>{logo}</View>;
+  const href = useContext(HomeLinkContext);
   return (
-    <Pressable
-      role="link"
-      aria-label={t`Home`}
-      onPress={goHome}
-      style={({ pressed }) => [target, pressed && { opacity: pressedOpacity }]}
+    <View
+      {...(href && { href, 'aria-label': t`Home` })}
+      style={{ width: minTarget, height: minTarget, alignItems: 'center', justifyContent: 'center' }}
     >
-      {logo}
-    </Pressable>
+      <Logo size={28} />
+    </View>
   );
 }
 

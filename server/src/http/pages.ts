@@ -7,7 +7,7 @@ import { webBuildFolder } from '../paths.ts';
 /** react-native-web fills an empty style element through the CSS object model. This is that element's hash. */
 const emptyStyleElement = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 
-const guestPage = /^\/([jv]\/|t\/?$)/;
+const guestPage = /^\/([jv]\/|t\/?$)/i;
 
 function fromBuild(cacheControl: string, path?: string): MiddlewareHandler {
   const files = serveStatic({ root: webBuildFolder, path, precompressed: true });
@@ -33,7 +33,7 @@ export function pageRoutes(publicUrl: string, mapOrigin?: string): Hono {
         scriptSrc: [(c) => (guestPage.test(c.req.path) ? "'self'" : "'self' 'wasm-unsafe-eval'")],
         workerSrc: ["'self'"],
         styleSrc: ["'self'", emptyStyleElement],
-        imgSrc: ["'self'"],
+        imgSrc: ["'self'", 'blob:'],
         // Safari before 15.4 does not count a WebSocket as 'self'.
         connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), ...(mapOrigin ? [mapOrigin] : [])],
         baseUri: ["'none'"],

@@ -1,6 +1,6 @@
 // All that Join needs a session or a socket for. The guest pages load it after the form is drawn.
 import { findTickets } from '../../api/account';
-import type { RpcArgs, Venue } from '../../api/contract';
+import type { RpcArgs, Ticket, Venue } from '../../api/contract';
 import {
   activeTicketAt,
   forgetTicket,
@@ -15,11 +15,26 @@ import { publicRpc } from '../../api/public-rpc';
 import { codeOf } from '../../api/refusal';
 import { guestRpc } from '../../api/rpc';
 
+/** A code if this device has scanned one, and a branch if the guest came by the venue's page. */
+export interface WayIn {
+  joinCode?: string;
+  branchId?: string;
+}
+
+type Party = Omit<RpcArgs<'join_queue'>, 'join_code'>;
+
+function takePlace({ joinCode, branchId }: WayIn, party: Party): Promise<Ticket> {
+  if (joinCode === undefined) return guestRpc('join_remotely', { ...party, branch_id: branchId ?? '' });
+  return guestRpc('join_queue', { ...party, join_code: joinCode }).catch((error: unknown) => {
+    // The code may have been replaced since it was scanned.
+    if (codeOf(error) !== 'venue_not_found' || !branchId) throw error;
+    return takePlace({ branchId }, party);
+  });
+}
+
 /** Resolves with the ticket's secret. */
-export async function joinQueue(venue: VenueKey, party: Omit<RpcArgs<'join_queue'>, 'join_code'>): Promise<string> {
-  const ticket = await (venue.join_code === undefined
-    ? guestRpc('join_remotely', { ...party, branch_id: venue.branch_id })
-    : guestRpc('join_queue', { ...party, join_code: venue.join_code }));
+export async function joinQueue(way: WayIn, party: Party): Promise<string> {
+  const ticket = await takePlace(way, party);
   const secret = ticket.secret ?? '';
   // Joining also returns a companion's ticket that this device already follows.
   if (!heldTicket(secret)) takenHere.set([secret, ...(takenHere.get() ?? [])].slice(0, 100));

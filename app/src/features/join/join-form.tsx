@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import type { VenueKey } from '../../api/links';
 import { useFormat } from '../../i18n/use-format';
 import { cached } from '../../platform/cache';
 import { Button } from '../../ui/button';
@@ -10,19 +9,20 @@ import { checkPartySize, PartySizeField } from '../../ui/party-size-field';
 import { Column } from '../../ui/stack';
 import { useRequestForm } from '../../ui/use-request-form';
 import type { LoadJoinApi } from '../venue/use-venue';
+import type { WayIn } from './join-api';
 
 const blank = { display_name: '', party_size: '1', note: '' };
 /** What has been typed outlives a reload, until it is sent. */
 const draft = cached<typeof blank>('join-draft');
 
 interface Props {
-  venueKey: VenueKey;
+  way: WayIn;
   loadApi: LoadJoinApi;
   disabled: boolean;
   onTicket: (secret: string) => void;
 }
 
-export function JoinForm({ venueKey, loadApi, disabled, onTicket }: Props): ReactElement {
+export function JoinForm({ way, loadApi, disabled, onTicket }: Props): ReactElement {
   const { t } = useLingui();
   const { locale } = useFormat();
 
@@ -37,7 +37,7 @@ export function JoinForm({ venueKey, loadApi, disabled, onTicket }: Props): Reac
       note_too_long: 'note',
     },
     send: async (values, request_id) => {
-      const secret = await (await loadApi()).joinQueue(venueKey, { ...values, locale, request_id });
+      const secret = await (await loadApi()).joinQueue(way, { ...values, locale, request_id });
       draft.set(undefined);
       onTicket(secret);
     },

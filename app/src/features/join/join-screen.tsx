@@ -1,9 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Store } from 'lucide';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import type { Venue } from '../../api/contract';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { activeTicketAt } from '../../api/held-tickets';
-import type { VenueKey } from '../../api/links';
 import { recentVenue } from '../../api/recent-venues';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
@@ -19,54 +17,63 @@ interface Props extends VenueSource {
   onVenue: (branchId: string) => void;
 }
 
+/** How long a remembered ticket is checked for, before it is opened as it stands. */
+const recheckMs = 1500;
+
 /** Scanning again opens the ticket that this device already holds here. True while that looks likely. */
-function useHeldTicket(branchId: string, { loadApi, onTicket }: Props): boolean {
-  const [isLikely, setLikely] = useState(() => activeTicketAt(branchId) !== undefined);
+function useHeldTicket(branchId: string | undefined, { loadApi, onTicket }: Props): boolean {
+  const [isRuledOut, setRuledOut] = useState(false);
+  const isRemembered = useMemo(() => branchId !== undefined && activeTicketAt(branchId) !== undefined, [branchId]);
   const open = useRef(onTicket);
 
   useEffect(() => {
-    let isShown = true;
-    void loadApi()
+    if (!branchId) return;
+    let isSettled = false;
+    function settle(secret: string | undefined): void {
+      if (isSettled) return;
+      isSettled = secret !== undefined;
+      if (secret) open.current(secret);
+      else setRuledOut(true);
+    }
+
+    const settleAsKnown = (): void => settle(activeTicketAt(branchId)?.secret);
+    const timer = isRemembered ? setTimeout(settleAsKnown, recheckMs) : undefined;
+    loadApi()
       .then((api) => api.findActiveTicket(branchId))
-      // Joining would find the ticket too.
-      .catch(() => undefined)
-      .then((secret) => (secret && isShown ? open.current(secret) : setLikely(false)));
-    return () => void (isShown = false);
-  }, [branchId, loadApi]);
-  return isLikely;
-}
-
-/** A guest who scanned a short while ago is still at the venue, and has as long as they need to type. */
-function wayIn(key: VenueKey): VenueKey {
-  const scan = recentVenue(key)?.scan;
-  return scan && key.branch_id ? { join_code: scan.joinCode } : key;
-}
-
-function JoinAtVenue({ venue, offline, ...props }: Props & { venue: Venue; offline: boolean }): ReactElement {
-  const { t } = useLingui();
-  const [key] = useState(() => wayIn(props.venueKey));
-  const refusal = joinRefusal(venue, key.join_code !== undefined);
-
-  if (useHeldTicket(venue.id, props)) return <Loading />;
-  return (
-    <>
-      <VenueSummary venue={venue} lengthLabel={t`Ahead of you`} />
-      <WhyNotNow venue={venue} refusal={refusal} />
-      <JoinForm {...props} venueKey={key} disabled={offline || refusal !== undefined} />
-      <Button kind="quiet" icon={Store} label={t`Venue details`} onPress={() => props.onVenue(venue.id)} />
-    </>
-  );
+      .then(settle, settleAsKnown);
+    return () => {
+      isSettled = true;
+      clearTimeout(timer);
+    };
+  }, [branchId, isRemembered, loadApi]);
+  return isRemembered && !isRuledOut;
 }
 
 export function JoinScreen(props: Props): ReactElement {
+  const { t } = useLingui();
   const { venueName } = useFormat();
   const { venue, updatedAt, problem, retry } = useVenue(props);
+  // Read once: a guest who scanned a short while ago has as long as they need to type.
+  const [remembered] = useState(() => recentVenue(props.venueKey));
+  const mayHoldTicket = useHeldTicket(venue?.id ?? remembered?.venue.id, props);
 
+  if (mayHoldTicket)
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
   if (!venue) return <Screen>{problem ? <Failed code={problem} onRetry={retry} /> : <Loading />}</Screen>;
+
+  const way = { branchId: props.venueKey.branch_id, joinCode: props.venueKey.join_code ?? remembered?.scan?.joinCode };
+  const refusal = joinRefusal(venue, way.joinCode !== undefined);
   return (
     <Screen tabTitle={venueName(venue)}>
       <StaleNotice updatedAt={updatedAt} offline={problem !== undefined} />
-      <JoinAtVenue {...props} venue={venue} offline={problem !== undefined} />
+      <VenueSummary venue={venue} lengthLabel={t`Ahead of you`} />
+      <WhyNotNow venue={venue} refusal={refusal} />
+      <JoinForm {...props} way={way} disabled={Boolean(problem ?? refusal)} />
+      <Button kind="quiet" icon={Store} label={t`Venue details`} onPress={() => props.onVenue(venue.id)} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { forgetTicket } from '../../api/held-tickets';
 import { asHolder, rpc } from '../../api/rpc';
 import { isolate, useFormat } from '../../i18n/use-format';
 import { cached } from '../../platform/cache';
+import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { Field, FieldError } from '../../ui/field';
 import { RefusalNotice } from '../../ui/notice';
@@ -77,6 +78,7 @@ export function RateScreen({ secret, ticket, offline, notice, onDone }: Props): 
         <Button large label={t`Send rating`} disabled={offline} busy={form.busy} onPress={form.submit} />
         <Button kind="quiet" label={t`Skip rating`} held={form.busy} onPress={finish} />
       </Column>
+      <Announcement>{question}</Announcement>
     </Screen>
   );
 }

@@ -1,18 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { choosesBy } from '../../ui/choices';
+import { Radio } from '../../ui/radio';
 import { Sheet } from '../../ui/sheet';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
-import { minTarget, pressedOpacity, radius, space } from '../../ui/tokens';
+import { minTarget, radius, space } from '../../ui/tokens';
 
 const positions = [
   [1, 2, 3, 4, 5],
   [6, 7, 8, 9, 10],
 ];
+const cell = {
+  flex: 1,
+  minHeight: minTarget + space.xs,
+  justifyContent: 'center',
+  borderRadius: radius.control,
+} as const;
 
 interface Props {
   position: number;
@@ -32,20 +37,16 @@ export function AlertSheet({ position: chosen, onChoose, onClose }: Props): Reac
         {positions.map((row, index) => (
           <Row key={index} gap="xs">
             {row.map((position) => (
-              <Pressable
+              <Radio
                 key={position}
-                role="radio"
-                aria-checked={position === chosen}
-                {...choosesBy(() => onChoose(position))}
-                style={({ pressed }) => [
-                  { flex: 1, minHeight: minTarget + space.xs, justifyContent: 'center', borderRadius: radius.control },
-                  { backgroundColor: position === chosen ? accent : sunken, opacity: pressed ? pressedOpacity : 1 },
-                ]}
+                isChosen={position === chosen}
+                onChoose={() => onChoose(position)}
+                style={[cell, { backgroundColor: position === chosen ? accent : sunken }]}
               >
                 <Text variant="heading" centred ink={position === chosen ? 'onAccent' : 'ink'}>
                   {digits(position)}
                 </Text>
-              </Pressable>
+              </Radio>
             ))}
           </Row>
         ))}

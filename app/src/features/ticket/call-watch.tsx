@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { held } from '../../api/held-tickets';
 import { useCached } from '../../ui/use-cached';
-import { isConfirmed } from './known-ticket';
 import { useTicket } from './use-ticket';
 
 interface Props {
@@ -10,11 +9,14 @@ interface Props {
 
 function OneWatch({ secret, onCalled }: Props & { secret: string }): ReactNode {
   const { ticket } = useTicket(secret)[0].context;
-  const call = ticket && isConfirmed(ticket) && ticket.grace_deadline;
-  const tell = useRef(onCalled);
+  const call = ticket?.grace_deadline;
+  // A call that this device already knew of has been shown, and the guest has chosen to go elsewhere.
+  const shown = useRef(call);
+
   useEffect(() => {
-    if (call) tell.current(secret);
-  }, [call, secret]);
+    if (call && call !== shown.current) onCalled(secret);
+    shown.current = call;
+  }, [call, secret, onCalled]);
   return null;
 }
 

@@ -7,17 +7,20 @@ import { Icon } from '../../ui/icon';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useIsShort } from '../../ui/theme';
 import { useGraceCountdown } from '../../ui/use-clock';
 
 function GraceRing({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
-  const { text, fractionLeft } = useGraceCountdown(ticket);
+  const { text, secondsLeft, fractionLeft } = useGraceCountdown(ticket);
   return (
     <ProgressRing size={170} progress={fractionLeft}>
       <Text variant="figure" centred role="timer">
         {text}
       </Text>
-      <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>{t`left to arrive`}</Text>
+      <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>
+        {secondsLeft > 0 ? t`left to arrive` : t`Go to the staff now`}
+      </Text>
     </ProgressRing>
   );
 }
@@ -25,22 +28,25 @@ function GraceRing({ ticket }: { ticket: Ticket }): ReactElement {
 export function CalledTicket({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
   const { digits, venueName } = useFormat();
+  const isShort = useIsShort();
 
   return (
-    <Column centred gap="lg" style={{ flexGrow: 1, justifyContent: 'center' }}>
-      <Column centred gap="xs">
-        <Text variant="title" centred headingLevel={1} style={{ fontSize: 40, lineHeight: 56, fontWeight: '800' }}>
-          {ticket.arrived_at ? t`You’re checked in` : t`It's your turn`}
-        </Text>
-        <Text variant="label" ink="muted" centred>
-          {venueName(ticket.venue)}
-        </Text>
-      </Column>
-      <Column centred>
-        <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
-        <Text variant="hero" centred testID="ticket-number">
-          {digits(ticket.number)}
-        </Text>
+    <Column centred gap="lg" style={[{ flexGrow: 1, justifyContent: 'center' }, isShort && { flexDirection: 'row' }]}>
+      <Column centred gap={isShort ? undefined : 'lg'} fill={isShort}>
+        <Column centred gap="xs">
+          <Text variant="title" centred headingLevel={1} style={{ fontSize: 40, lineHeight: 56, fontWeight: '800' }}>
+            {ticket.arrived_at ? t`You’re checked in` : t`It's your turn`}
+          </Text>
+          <Text variant="label" ink="muted" centred>
+            {venueName(ticket.venue)}
+          </Text>
+        </Column>
+        <Column centred>
+          <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
+          <Text variant={isShort ? 'figure' : 'hero'} centred testID="ticket-number">
+            {digits(ticket.number)}
+          </Text>
+        </Column>
       </Column>
       {ticket.grace_deadline ? <GraceRing ticket={ticket} /> : <Icon icon={CircleCheck} size={96} />}
     </Column>

@@ -14,10 +14,6 @@ export function fromCache(ticket: Ticket): KnownTicket {
   return { ...ticket, version: -1, standingVersion: -1 };
 }
 
-export function isConfirmed({ version }: KnownTicket): boolean {
-  return version >= 0;
-}
-
 export function withReply(known: KnownTicket | undefined, reply: Ticket): KnownTicket {
   if (!known) return { ...reply, standingVersion: reply.version };
   const { position, wait_minutes, venue } = reply.version >= known.standingVersion ? reply : known;

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { BellOff, BellRing, Clock } from 'lucide';
-import type { ReactElement } from 'react';
+import { BellOff, BellRing, Clock, Volume2 } from 'lucide';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import type { Ticket } from '../../api/contract';
+import { canSound, onSoundChange } from '../../platform/alerts';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -36,10 +37,15 @@ function Advice({ ticket }: { ticket: Ticket }): ReactElement {
 
 export function WaitingNotice({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useLingui();
+  const isUndecided = useAlertPermission() === 'undecided';
+  const hasSound = useSyncExternalStore(onSoundChange, canSound);
+
   return (
     <>
+      {/* Any tap turns the sound on, so this one has nothing more to do. */}
+      {!hasSound && <Button icon={Volume2} label={t`Tap to turn on the sound`} onPress={() => undefined} />}
       <Advice ticket={ticket} />
-      {useAlertPermission() === 'undecided' && (
+      {hasSound && isUndecided && (
         <Button kind="secondary" icon={BellRing} label={t`Turn on notifications`} onPress={askForAlerts} />
       )}
     </>

@@ -43,7 +43,8 @@ function ActiveTicket({ secret, ticket, notice, onVenue, ...acting }: ActiveProp
             <TicketOptions
               secret={secret}
               ticket={ticket}
-              locked={acting.offline || acting.sending !== undefined}
+              offline={acting.offline}
+              busy={acting.sending !== undefined}
               onAlertAt={(alert_at_ahead) => acting.onAction({ alert_at_ahead })}
               onVenue={onVenue}
             />
@@ -65,7 +66,7 @@ interface Props {
 export function TicketScreen({ secret, onVenue, onDone }: Props): ReactElement {
   const [state, act] = useTicket(secret);
   const { ticket, problem, updatedAt, request } = state.context;
-  if (!ticket) return <Screen>{problem ? <Failed code={problem} /> : <Loading />}</Screen>;
+  if (!ticket) return <Screen>{problem ? <Failed code={problem} onLeave={onDone} /> : <Loading />}</Screen>;
 
   const offline = problem !== undefined;
   const shown = {

@@ -7,7 +7,7 @@ import { Line, Svg } from '../../platform/svg';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { usePalette } from '../../ui/theme';
+import { useIsShort, usePalette } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 
 const notch = 28;
@@ -46,33 +46,35 @@ export function WaitingTicket({ ticket }: { ticket: Ticket }): ReactElement {
   const position = ticket.position ?? ticket.quoted_position;
   const steps = Math.max(ticket.quoted_position, position) + 1;
   const wait = duration(ticket.wait_minutes ?? ticket.quoted_minutes);
-  const part = { paddingHorizontal: space.lg, alignSelf: 'stretch' } as const;
+  const isShort = useIsShort();
+  const beside = { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: space.sm } as const;
 
   return (
-    <Column
-      centred
-      style={{ backgroundColor: paper, borderRadius: radius.card, overflow: 'hidden', paddingBottom: space.lg }}
-    >
-      <Column style={[part, { backgroundColor: accent, paddingVertical: space.md }]}>
-        <Text variant="heading" ink="onAccent" centred headingLevel={1} numberOfLines={2}>
+    <Column style={{ backgroundColor: paper, borderRadius: radius.card, overflow: 'hidden' }}>
+      <Column
+        style={{ backgroundColor: accent, paddingHorizontal: space.lg, paddingVertical: isShort ? space.xs : space.md }}
+      >
+        <Text variant="heading" ink="onAccent" centred headingLevel={1} numberOfLines={isShort ? 1 : 2}>
           {venueName(ticket.venue)}
         </Text>
       </Column>
-      <Column centred style={[part, { paddingTop: space.md }]}>
-        <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
-        <Text variant="hero" centred testID="ticket-number">
-          {digits(ticket.number)}
-        </Text>
-      </Column>
-      <Perforation />
-      <Column centred gap="md" style={[part, { paddingTop: space.sm }]}>
-        <ProgressRing size={140} progress={(steps - position) / steps}>
-          <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>{t`Position`}</Text>
-          <Text variant="figure" ink="accent" centred testID="ticket-position">
-            {digits(position)}
+      <Column centred style={isShort ? beside : { paddingTop: space.md, paddingBottom: space.lg }}>
+        <Column centred>
+          <Text variant="caption" ink="muted" centred>{t`Your number`}</Text>
+          <Text variant={isShort ? 'figure' : 'hero'} centred testID="ticket-number">
+            {digits(ticket.number)}
           </Text>
-        </ProgressRing>
-        <Text variant="heading" centred>{t`About ${wait}`}</Text>
+        </Column>
+        {!isShort && <Perforation />}
+        <Column style={!isShort && { paddingTop: space.sm, paddingBottom: space.md }}>
+          <ProgressRing size={isShort ? 124 : 140} progress={(steps - position) / steps}>
+            <Text variant="caption" ink="muted" centred maxFontSizeMultiplier={1.3}>{t`Position`}</Text>
+            <Text variant="figure" ink="accent" centred testID="ticket-position">
+              {digits(position)}
+            </Text>
+          </ProgressRing>
+        </Column>
+        <Text variant="heading" centred style={{ paddingHorizontal: space.lg }}>{t`About ${wait}`}</Text>
       </Column>
     </Column>
   );
