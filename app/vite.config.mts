@@ -11,11 +11,12 @@ function preloadFirstScreen(): Plugin {
     name: 'preload-first-screen',
     transformIndexHtml(_html, { bundle = {} }) {
       const chunks = Object.values(bundle).filter((file) => file.type === 'chunk');
+      const links: Record<string, object> = { 'guest-pages': { rel: 'modulepreload' }, 'guest-later': { id: 'later' } };
       return chunks
-        .filter((chunk) => chunk.name === 'guest-pages')
-        .map(({ fileName }) => ({
+        .filter(({ name }) => name in links)
+        .map(({ name, fileName }) => ({
           tag: 'link',
-          attrs: { rel: 'modulepreload', crossorigin: true, href: `/${fileName}` },
+          attrs: { ...links[name], crossorigin: true, href: `/${fileName}` },
           injectTo: 'head',
         }));
     },

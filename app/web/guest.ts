@@ -7,6 +7,8 @@ const link = guestLinkAt(location) ?? { page: 'ticket', secret: '' };
 const firstRead = link.venue && publicRpc('get_venue', link.venue);
 // The screen shows a failure once it is drawn.
 firstRead?.catch(() => undefined);
+// A ticket needs the rest at once, so the page is told to fetch it now.
+if (link.page === 'ticket') document.getElementById('later')?.setAttribute('rel', 'modulepreload');
 
 void Promise.all([import('./guest-pages'), startLocale()]).then(
   ([pages]) => pages.show(link, firstRead),

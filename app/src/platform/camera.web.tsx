@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { CodeCameraProps } from './camera';
-import { codesIn } from './decode-codes.web';
+import { codesIn, loadDecoder } from './decode-codes.web';
 
 const betweenFramesMs = 100;
 const wanted = { video: { facingMode: 'environment', width: { ideal: 1280 } } };
@@ -11,6 +11,8 @@ export function CodeCamera({ onCodes, onState }: CodeCameraProps): ReactElement 
 
   useEffect(() => {
     let isShown = true;
+    // It downloads while the guest answers the prompt, aims, or looks for a picture.
+    loadDecoder().catch(() => undefined);
 
     async function scan(video: HTMLVideoElement): Promise<void> {
       const stream = await navigator.mediaDevices.getUserMedia(wanted);

@@ -1,3 +1,4 @@
+import type * as Decoder from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 /** The most that an iPhone's canvas takes. */
@@ -7,14 +8,19 @@ const leastLongSide = 600;
 // Left alone, the decoder would fetch itself from a CDN.
 const overrides = { locateFile: (): string => wasmUrl };
 
-/** The text of each QR code in a picture or a frame. */
-export async function codesIn(source: CanvasImageSource, width: number, height: number): Promise<string[]> {
-  const { prepareZXingModule, purgeZXingModule, readBarcodes } = await import('zxing-wasm/reader');
-  await prepareZXingModule({ overrides, fireImmediately: true }).catch((error: unknown) => {
+export async function loadDecoder(): Promise<typeof Decoder> {
+  const decoder = await import('zxing-wasm/reader');
+  await decoder.prepareZXingModule({ overrides, fireImmediately: true }).catch((error: unknown) => {
     // Or one failed download would be remembered until the page reloads.
-    purgeZXingModule();
+    decoder.purgeZXingModule();
     throw error;
   });
+  return decoder;
+}
+
+/** The text of each QR code in a picture or a frame. */
+export async function codesIn(source: CanvasImageSource, width: number, height: number): Promise<string[]> {
+  const { readBarcodes } = await loadDecoder();
 
   const long = Math.max(width, height);
   const scale = Math.min(Math.max(long, leastLongSide), longestSide) / long;
