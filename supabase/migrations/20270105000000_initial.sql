@@ -24,7 +24,7 @@ create type public.ticket_state as enum ('waiting', 'called', 'served', 'no_show
 create type public.close_reason as enum ('grace_expired', 'day_ended', 'recorded_late');
 
 create type public.ticket_action as enum (
-  'joined', 'updated', 'called', 'called_again', 'skipped', 'arrived',
+  'joined', 'updated', 'corrected', 'called', 'called_again', 'skipped', 'arrived',
   'served', 'no_show', 'left', 'removed', 'brought_back'
 );
 
@@ -72,6 +72,7 @@ create table public.branches (
     "thu": ["00:00", "00:00"], "fri": ["00:00", "00:00"], "sat": ["00:00", "00:00"],
     "sun": ["00:00", "00:00"]
   }',
+  special_hours jsonb not null default '[]',
   service_minutes integer not null default 10,
   grace_minutes integer not null default 5,
   busy_threshold integer not null default 10,
@@ -178,6 +179,8 @@ create table public.tickets (
   -- The wait ends here, however often the guest is called again.
   first_called_at timestamptz,
   called_at timestamptz,
+  -- No foreign key: reports outlive accounts.
+  called_by uuid,
   grace_deadline timestamptz,
   arrived_at timestamptz,
   closed_at timestamptz,
@@ -192,6 +195,7 @@ create index tickets_called on public.tickets (branch_id, called_at) where state
 create index tickets_grace on public.tickets (grace_deadline) where grace_deadline is not null;
 create index tickets_expiry on public.tickets (expires_at) where closed_at is null;
 create index tickets_missed on public.tickets (branch_id, closed_at) where state = 'no_show';
+create index tickets_ended on public.tickets (branch_id, closed_at) where closed_at is not null;
 create index tickets_served on public.tickets (line_id, closed_at) where state = 'served';
 create index tickets_calls on public.tickets (branch_id, called_at) where called_at is not null;
 create index tickets_by_day on public.tickets (branch_id, service_day);
@@ -433,6 +437,15 @@ begin
   return branch;
 end $$;
 
+-- schemas/3-rules/access/lock_own_business.sql
+
+create function private.lock_own_business(business_id uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform from public.businesses z where z.id = business_id and z.owner_id = auth.uid() for update;
+  perform private.allow_if(found and private.verified_email() is not null);
+end $$;
+
 -- schemas/3-rules/access/lock_ticket_as.sql
 
 -- Locks the ticket's branch for its 'staff' or for a 'holder', and returns the ticket as it then stands.
@@ -448,6 +461,19 @@ begin
     when 'holder' then private.holds(ticket_id)
   end);
   return ticket;
+end $$;
+
+-- schemas/3-rules/access/owned_branch.sql
+
+-- For reading what only a branch's owners may see.
+create function private.owned_branch(branch_id uuid) returns public.branches
+language plpgsql stable set search_path = '' as $$
+declare
+  branch public.branches;
+begin
+  perform private.allow_if(private.role_at(branch_id) = 'owner');
+  select * into branch from public.branches b where b.id = branch_id;
+  return branch;
 end $$;
 
 -- schemas/3-rules/access/random_join_code.sql
@@ -565,6 +591,61 @@ begin
   perform pg_advisory_xact_lock(hashtextextended(user_id::text, 0));
 end $$;
 
+-- schemas/3-rules/branches/drop_invitations_of.sql
+
+-- An unopened invitation, to someone or from them, would give back what they have just lost.
+create function private.drop_invitations_of(branch_id uuid, user_id uuid) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+begin
+  delete from private.invitations i
+  where i.branch_id = branch_id
+    and (i.invited_by = user_id or i.email = (select lower(u.email) from auth.users u where u.id = user_id));
+end $$;
+
+-- schemas/3-rules/branches/open_branch.sql
+
+-- A new branch of the caller's business, with its main line. With no name of its own it takes `default_name`.
+create function private.open_branch(id uuid, business_id uuid, settings jsonb, default_name text) returns void
+language plpgsql set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  moment timestamptz := private.now();
+  created public.branches;
+  name text;
+begin
+  settings := coalesce(settings, '{}');
+  if jsonb_typeof(settings) <> 'object' then
+    raise 'invalid_input';
+  end if;
+
+  insert into public.branches (id, business_id, name_en, join_code, created_at)
+  values (id, business_id, '', private.random_join_code(), moment)
+  returning * into created;
+  insert into public.lines (branch_id, is_main, created_at) values (id, true, moment);
+  insert into public.staff_members values (id, auth.uid(), 'owner', moment);
+
+  -- A bare `name` is filed under its script.
+  name := coalesce(
+    private.parse_text(settings ->> 'name', 80, 'branch_name_too_long'),
+    case when not settings ?| '{name_en,name_ar}' then default_name end
+  );
+  created.name_en := case when name !~ '[\u0600-\u06ff]' then name end;
+  created.name_ar := case when name ~ '[\u0600-\u06ff]' then name end;
+  perform private.save_branch_settings(created, settings - 'name');
+end $$;
+
+-- schemas/3-rules/branches/require_removable_owner.sql
+
+-- The business's owner is an owner of each of its branches, so no branch is ever left without one.
+create function private.require_removable_owner(branch public.branches, user_id uuid) returns void
+language plpgsql stable set search_path = '' as $$
+begin
+  if exists (select from public.businesses z where z.id = branch.business_id and z.owner_id = user_id) then
+    raise 'cannot_remove_business_owner';
+  end if;
+end $$;
+
 -- schemas/3-rules/figures/average_wait.sql
 
 -- Minutes from joining to the first call, for the last 100 guests called within 30 days. Null until there are 5.
@@ -621,6 +702,78 @@ begin
   );
 end $$;
 
+-- schemas/3-rules/figures/first_report_day.sql
+
+-- A report covers this many days, of which today is the last.
+create function private.first_report_day(branch public.branches, days text) returns date
+language plpgsql stable set search_path = '' as $$
+begin
+  return private.service_day(branch, private.now()) + 1 - private.parse_number(days, 1, 92, 'invalid_days');
+end $$;
+
+-- schemas/3-rules/figures/report_totals.sql
+
+-- Rates are shares of the visits that the guest saw out or gave up: served, no-show or left.
+create function private.report_totals(branch public.branches, first_day date) returns jsonb
+language plpgsql stable set search_path = '' as $$
+declare
+  tickets record;
+  ratings record;
+begin
+  select count(*) as joined,
+    count(*) filter (where r.outcome = 'served') as served,
+    count(*) filter (where r.outcome = 'no_show') as no_shows,
+    count(*) filter (where r.outcome = 'left') as walk_aways,
+    nullif(count(*) filter (where r.outcome in ('served', 'no_show', 'left')), 0)::numeric as decided,
+    avg(r.wait_minutes)::numeric as average_wait,
+    (percentile_cont('{0.5, 0.9}'::double precision[]) within group (order by r.wait_minutes))::numeric[] as percentiles
+  into tickets from private.reported_tickets(branch.id, first_day) r;
+  select count(*) as count, avg(f.stars) as average into ratings from private.reported_feedback(branch, first_day) f;
+
+  return jsonb_build_object(
+    'joined', tickets.joined,
+    'served', tickets.served,
+    'no_shows', tickets.no_shows,
+    'walk_aways', tickets.walk_aways,
+    'no_show_rate', round(tickets.no_shows / tickets.decided, 4),
+    'walk_away_rate', round(tickets.walk_aways / tickets.decided, 4),
+    'average_wait_minutes', round(tickets.average_wait, 1),
+    'median_wait_minutes', round(tickets.percentiles[1], 1),
+    'p90_wait_minutes', round(tickets.percentiles[2], 1),
+    'ratings', ratings.count,
+    'average_stars', round(ratings.average, 2)
+  );
+end $$;
+
+-- schemas/3-rules/figures/reported_feedback.sql
+
+create function private.reported_feedback(branch public.branches, first_day date) returns setof public.feedback
+language sql stable set search_path = '' as $$
+  select * from public.feedback f
+  where f.branch_id = branch.id and f.created_at >= first_day::timestamp at time zone branch.timezone
+$$;
+
+-- schemas/3-rules/figures/reported_tickets.sql
+
+-- What every report and export counts. A guest who was brought back is here once, with their last outcome.
+create function private.reported_tickets(branch_id uuid, first_day date, last_day date default 'infinity')
+returns table (
+  id uuid, day date, joined_at timestamptz, outcome text, called_by uuid,
+  wait_minutes double precision, service_minutes double precision
+)
+language sql stable rows 10000 set search_path = '' as $$
+  select t.id, t.service_day, t.joined_at,
+    case when t.state = 'removed' and t.close_reason = 'day_ended' then 'expired' else t.state::text end,
+    case when t.called_at is not null then t.called_by end,
+    case when t.state <> 'removed' or t.close_reason is null then date_part('epoch', t.first_called_at - t.joined_at) / 60 end,
+    -- As in the estimate, late bookkeeping is left out.
+    case when t.state = 'served' and t.close_reason is null and t.closed_at - t.called_at <= interval '240 minutes'
+      then date_part('epoch', t.closed_at - t.called_at) / 60
+    end
+  from public.tickets t
+  where t.branch_id = reported_tickets.branch_id and t.service_day between first_day and last_day and t.replaced_by is null
+$$;
+
 -- schemas/3-rules/input/branch_by_code.sql
 
 create function private.branch_by_code(typed text) returns uuid
@@ -676,12 +829,60 @@ end $$;
 create function private.parse_coordinate(typed text, largest integer) returns double precision
 language plpgsql immutable set search_path = '' as $$
 declare
-  decimal text := substring(private.plain_token(typed) from '^[-+]?[0-9]{1,3}(?:\.[0-9]{1,30})?$');
+  -- Some keyboards give a comma for the point, and some maps a true minus sign.
+  token text := translate(private.plain_token(typed), ',،−°', '..-');
+  decimal text := substring(token from '^[-+]?[0-9]{1,3}(?:\.[0-9]{1,30})?$');
 begin
-  if typed is not null and (decimal is null or abs(decimal::numeric) > largest) then
+  if token <> '' and (decimal is null or abs(decimal::numeric) > largest) then
     raise 'invalid_location';
   end if;
   return decimal;
+end $$;
+
+-- schemas/3-rules/input/parse_date.sql
+
+-- Year first, since 01/02 is another day in another country. A Hijri year is refused, not taken for a past one.
+create function private.parse_date(typed text) returns date
+language plpgsql immutable set search_path = '' as $$
+declare
+  parts integer[] := regexp_match(private.plain_token(typed), '^(2[0-9]{3})[-/.]([0-9]{1,2})[-/.]([0-9]{1,2})$');
+begin
+  if parts is null then
+    raise 'invalid_dates';
+  end if;
+  return make_date(parts[1], parts[2], parts[3]);
+exception when datetime_field_overflow then
+  raise 'invalid_dates';
+end $$;
+
+-- schemas/3-rules/input/parse_day_times.sql
+
+-- ["09:00", "13:00", "16:00", "02:00"]: one day's open and close times in turn. None is a closed day.
+create function private.parse_day_times(times jsonb) returns jsonb
+language plpgsql immutable set search_path = '' as $$
+declare
+  tidy text[] := '{}';
+  opens time;
+  closes time;
+  free_from time := '00:00';
+begin
+  if jsonb_typeof(times) is distinct from 'array' then
+    raise 'invalid_hours';
+  elsif jsonb_array_length(times) not in (0, 2, 4, 6, 8) then
+    raise 'invalid_hours';
+  end if;
+
+  for opens, closes in
+    select private.parse_clock_time(times ->> i), private.parse_clock_time(times ->> i + 1)
+    from generate_series(0, jsonb_array_length(times) - 2, 2) i order by 1
+  loop
+    if opens < free_from then
+      raise 'overlapping_hours';
+    end if;
+    free_from := case when closes > opens then closes else '24:00' end;
+    tidy := tidy || left(opens::text, 5) || left(closes::text, 5);
+  end loop;
+  return to_jsonb(tidy);
 end $$;
 
 -- schemas/3-rules/input/parse_email.sql
@@ -702,17 +903,13 @@ end $$;
 
 -- schemas/3-rules/input/parse_hours.sql
 
--- {"mon": ["09:00", "13:00", "16:00", "02:00"], ...}: open and close times in turn. A missing day is closed.
+-- Each weekday's times, under the keys "mon" to "sun". A missing day is closed.
 create function private.parse_hours(typed jsonb) returns jsonb
 language plpgsql immutable set search_path = '' as $$
 declare
   hours jsonb := '{}';
   weekday text;
   times jsonb;
-  tidy text[];
-  opens time;
-  closes time;
-  free_from time;
 begin
   if jsonb_typeof(typed) is distinct from 'object' then
     raise 'invalid_hours';
@@ -720,25 +917,10 @@ begin
 
   for weekday, times in select e.key, e.value from jsonb_each(typed) e where e.value not in ('null', '[]') loop
     weekday := private.parse_choice(weekday, '{mon,tue,wed,thu,fri,sat,sun}', 'invalid_hours');
-    if hours ? weekday or jsonb_typeof(times) <> 'array' then
-      raise 'invalid_hours';
-    elsif jsonb_array_length(times) not in (2, 4, 6, 8) then
+    if hours ? weekday then
       raise 'invalid_hours';
     end if;
-
-    tidy := '{}';
-    free_from := '00:00';
-    for opens, closes in
-      select private.parse_clock_time(times ->> i), private.parse_clock_time(times ->> i + 1)
-      from generate_series(0, jsonb_array_length(times) - 2, 2) i order by 1
-    loop
-      if opens < free_from then
-        raise 'overlapping_hours';
-      end if;
-      free_from := case when closes > opens then closes else '24:00' end;
-      tidy := tidy || left(opens::text, 5) || left(closes::text, 5);
-    end loop;
-    hours := hours || jsonb_build_object(weekday, tidy);
+    hours := hours || jsonb_build_object(weekday, private.parse_day_times(times));
   end loop;
   return hours;
 end $$;
@@ -767,6 +949,41 @@ begin
     raise '%', refusal;
   end if;
   return digits::integer;
+end $$;
+
+-- schemas/3-rules/input/parse_special_hours.sql
+
+-- Ranges of dates, each with the times that replace the week's: [{"name", "from", "to", "times", "keep_days_off"}].
+create function private.parse_special_hours(typed jsonb) returns jsonb
+language plpgsql immutable set search_path = '' as $$
+declare
+  tidy jsonb := '[]';
+  entry jsonb;
+  first_day date;
+  last_day date;
+begin
+  if jsonb_typeof(typed) is distinct from 'array' then
+    raise 'invalid_input';
+  elsif jsonb_array_length(typed) > 50 then
+    raise 'too_many_special_hours';
+  end if;
+
+  for entry in select * from jsonb_array_elements(typed) loop
+    perform private.require_fields(entry, '{name, from, to, times, keep_days_off}');
+    first_day := private.parse_date(entry ->> 'from');
+    last_day := private.parse_date(coalesce(entry ->> 'to', entry ->> 'from'));
+    if last_day - first_day not between 0 and 365 then
+      raise 'invalid_dates';
+    end if;
+    tidy := tidy || jsonb_build_object(
+      'name', private.parse_text(entry ->> 'name', 30, 'name_too_long'),
+      'from', first_day,
+      'to', last_day,
+      'times', private.parse_day_times(coalesce(entry -> 'times', '[]')),
+      'keep_days_off', private.parse_choice(coalesce(entry ->> 'keep_days_off', 'false'), '{true,false}', 'invalid_input')::boolean
+    );
+  end loop;
+  return tidy;
 end $$;
 
 -- schemas/3-rules/input/parse_text.sql
@@ -801,6 +1018,7 @@ end $$;
 -- schemas/3-rules/input/parse_timezone.sql
 
 -- Only region names: PostgreSQL reads "CET" or "+03" as a fixed offset, the latter with its sign reversed.
+-- A zone's city alone will do.
 create function private.parse_timezone(typed text) returns text
 language plpgsql stable set search_path = '' as $$
 declare
@@ -808,7 +1026,8 @@ declare
   zone text;
 begin
   select z.name into zone from pg_catalog.pg_timezone_names z
-  where lower(z.name) = wanted and z.name ~ '^(UTC$|[A-Z].*/)';
+  where wanted in (lower(z.name), lower(substring(z.name from '^(?!Etc)[A-Z].*/(.*)'))) and z.name ~ '^(UTC$|[A-Z].*/)'
+  order by lower(z.name) = wanted desc, z.name limit 1;
   if not found then
     raise 'invalid_timezone';
   end if;
@@ -854,8 +1073,8 @@ declare
   typed text;
 begin
   perform private.require_fields(changes, '{
-    name_en, name_ar, lat, lng, timezone, hours, service_minutes, grace_minutes, busy_threshold,
-    remote_join, queue_state
+    name_en, name_ar, lat, lng, timezone, hours, special_hours, service_minutes, grace_minutes, busy_threshold,
+    remote_join, queue_state, archived
   }');
 
   for field, typed in select * from jsonb_each_text(changes) loop
@@ -866,11 +1085,15 @@ begin
       when 'lng' then branch.lng := private.parse_coordinate(typed, 180);
       when 'timezone' then branch.timezone := private.parse_timezone(typed);
       when 'hours' then branch.hours := private.parse_hours(changes -> field);
+      when 'special_hours' then branch.special_hours := private.parse_special_hours(changes -> field);
       when 'service_minutes' then branch.service_minutes := private.parse_number(typed, 1, 240, 'invalid_service_minutes');
       when 'grace_minutes' then branch.grace_minutes := private.parse_number(typed, 1, 30, 'invalid_grace_minutes');
       when 'busy_threshold' then branch.busy_threshold := private.parse_number(typed, 1, 5000, 'invalid_busy_threshold');
       when 'remote_join' then branch.remote_join := private.parse_choice(typed, '{true,false}', 'invalid_input');
       when 'queue_state' then branch.queue_state := private.parse_choice(typed, '{open,paused,closed}', 'invalid_queue_state');
+      when 'archived' then branch.archived_at := case private.parse_choice(typed, '{true,false}', 'invalid_input')
+        when 'true' then coalesce(branch.archived_at, private.now())
+      end;
     end case;
   end loop;
 
@@ -878,15 +1101,32 @@ begin
     raise 'branch_name_required';
   elsif (branch.lat is null) <> (branch.lng is null) then
     raise 'invalid_location';
+  elsif branch.archived_at is not null
+    and exists (select from public.tickets t where t.branch_id = branch.id and t.closed_at is null)
+  then
+    raise 'guests_still_in_line';
   end if;
 
   update public.branches b set
     name_en = branch.name_en, name_ar = branch.name_ar, lat = branch.lat, lng = branch.lng,
     timezone = branch.timezone, hours = branch.hours, service_minutes = branch.service_minutes,
     grace_minutes = branch.grace_minutes, busy_threshold = branch.busy_threshold,
-    remote_join = branch.remote_join, queue_state = branch.queue_state
+    remote_join = branch.remote_join, queue_state = branch.queue_state,
+    special_hours = branch.special_hours, archived_at = branch.archived_at
   where b.id = branch.id;
   return branch;
+end $$;
+
+-- schemas/3-rules/input/searchable.sql
+
+-- A name as a search sees it: without case, accents, vowel marks or spaces, and with one form of each Arabic letter.
+create function private.searchable(name text) returns text
+language plpgsql immutable set search_path = '' as $$
+begin
+  return lower(translate(
+    regexp_replace(normalize(private.plain_token(name), nfd), '[\u0300-\u036f\u0640\u064b-\u065f\u0670]', '', 'g'),
+    'ةىیکٱ', 'هييكا'
+  ));
 end $$;
 
 -- schemas/3-rules/input/visible_length.sql
@@ -980,7 +1220,7 @@ returns text
 language plpgsql immutable set search_path = '' as $$
 begin
   return case
-    when not in_hours or branch.queue_state = 'closed' then 'queue_closed'
+    when not in_hours or branch.queue_state = 'closed' or branch.archived_at is not null then 'queue_closed'
     when branch.queue_state = 'paused' then 'queue_paused'
     when waiting >= line.waiting_cap then 'queue_full'
   end;
@@ -1173,6 +1413,8 @@ begin
     'business_name', business.name,
     'owns_business', business.owner_id = auth.uid(),
     'role', private.role_at(branch.id),
+    'archived', branch.archived_at is not null,
+    'special_hours', branch.special_hours,
     'service_minutes', branch.service_minutes,
     'grace_minutes', branch.grace_minutes,
     'busy_threshold', branch.busy_threshold,
@@ -1550,12 +1792,17 @@ end $$;
 
 create function private.stamp_ticket() returns trigger
 language plpgsql security definer set search_path = '' as $$
+declare
+  is_archived boolean;
 begin
   if old.closed_at is not null and new.state <> old.state then
     raise 'ticket_finished';
   end if;
   -- The version that this transaction is about to publish.
-  new.version := (select b.version + 1 from public.branches b where b.id = new.branch_id);
+  select b.version + 1, b.archived_at is not null into new.version, is_archived from public.branches b where b.id = new.branch_id;
+  if is_archived and new.closed_at is null then
+    raise 'branch_archived';
+  end if;
   return new;
 end $$;
 
@@ -1581,7 +1828,7 @@ begin
 
   update public.tickets t set
     state = 'called', counter_id = counter_id, called_at = moment, arrived_at = null,
-    first_called_at = coalesce(t.first_called_at, moment),
+    first_called_at = coalesce(t.first_called_at, moment), called_by = auth.uid(),
     grace_deadline = moment + (select make_interval(mins => b.grace_minutes) from public.branches b where b.id = t.branch_id)
   where t.id = ticket.id
   returning * into ticket;
@@ -1617,12 +1864,20 @@ end $$;
 
 -- schemas/3-rules/time/next_opening.sql
 
+-- Null when there is none within a year.
 create function private.next_opening(branch public.branches, moment timestamptz) returns timestamptz
 language plpgsql stable set search_path = '' as $$
 declare
   today date := private.local_day(branch, moment);
+  opening timestamptz;
 begin
-  return (select min(s.opens_at) from private.shifts(branch, today, today + 7) s where s.opens_at > moment);
+  -- Only special hours can keep a branch shut for more than a week, and then open it.
+  for week in 0 .. case when branch.special_hours = '[]' then 0 else 52 end loop
+    select min(s.opens_at) into opening
+    from private.shifts(branch, today + 7 * week, today + 7 * week + 7) s where s.opens_at > moment;
+    exit when opening is not null;
+  end loop;
+  return opening;
 end $$;
 
 -- schemas/3-rules/time/now.sql
@@ -1716,6 +1971,15 @@ begin
   delete from private.requests r where r.created_at < moment - interval '24 hours';
 end $$;
 
+-- schemas/3-rules/time/service_day.sql
+
+-- The day that a moment belongs to: the one on which the running shift opened, or else the local day.
+create function private.service_day(branch public.branches, moment timestamptz) returns date
+language plpgsql stable set search_path = '' as $$
+begin
+  return coalesce(private.open_shift_day(branch, moment), private.local_day(branch, moment));
+end $$;
+
 -- schemas/3-rules/time/shifts.sql
 
 -- The shifts that open on these local days, in order. A close at or before its open falls on the next day.
@@ -1729,7 +1993,7 @@ declare
 begin
   for days_on in 0 .. last_day - first_day loop
     day := first_day + days_on;
-    times := coalesce(branch.hours -> to_char(day::timestamp, 'dy'), '[]');
+    times := private.times_on(branch, day);
     for i in 0 .. jsonb_array_length(times) - 2 by 2 loop
       opens := times ->> i;
       closes := times ->> i + 1;
@@ -1759,6 +2023,27 @@ begin
     open_until := greatest(open_until, shift.closes_at);
   end loop;
   return latest;
+end $$;
+
+-- schemas/3-rules/time/times_on.sql
+
+-- A day's open and close times. Of the special hours that cover it, the shortest range wins, and then the last listed.
+create function private.times_on(branch public.branches, day date) returns jsonb
+language plpgsql stable set search_path = '' as $$
+declare
+  usual jsonb := coalesce(branch.hours -> to_char(day::timestamp, 'dy'), '[]');
+begin
+  if branch.special_hours = '[]' then
+    return usual;
+  end if;
+  return coalesce((
+    select s.times
+    from rows from (
+      jsonb_to_recordset(branch.special_hours) as ("from" date, "to" date, times jsonb, keep_days_off boolean)
+    ) with ordinality s
+    where day between s."from" and s."to" and not (s.keep_days_off and usual = '[]')
+    order by s."to" - s."from", s.ordinality desc limit 1
+  ), usual);
 end $$;
 
 -- schemas/4-policies/channels.sql
@@ -1819,6 +2104,23 @@ using (private.role_at((select t.branch_id from public.tickets t where t.id = ti
 grant select (id, ticket_id, branch_id, stars, comment, created_at) on public.feedback to authenticated;
 create policy "Holders and owners see feedback" on public.feedback
 for select to authenticated using (private.holds(ticket_id) or private.role_at(branch_id) = 'owner');
+
+-- schemas/5-rpc/add_branch.sql
+
+create function public.add_branch(business_id uuid, branch jsonb, request_id text default null) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  request record;
+begin
+  perform private.lock_own_business(business_id);
+  request := private.claim_request(request_id, 'add_branch', business_id, gen_random_uuid());
+  if not request.is_repeat then
+    perform private.open_branch(request.result_id, business_id, branch, null);
+  end if;
+  return private.branch_reply(request.result_id);
+end $$;
+
+grant execute on function public.add_branch to authenticated;
 
 -- schemas/5-rpc/add_walk_in.sql
 
@@ -1991,6 +2293,54 @@ end $$;
 
 grant execute on function public.close_ticket to authenticated;
 
+-- schemas/5-rpc/compare_branches.sql
+
+-- The totals of each working branch of this one's business that the caller owns, each in its own time zone.
+create function public.compare_branches(branch_id uuid, days text default '7') returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.owned_branch(branch_id);
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'id', b.id, 'name_en', b.name_en, 'name_ar', b.name_ar,
+      'totals', private.report_totals(b, private.first_report_day(b, days))
+    )
+    from public.branches b
+    where b.business_id = branch.business_id and private.role_at(b.id) = 'owner' and (b.archived_at is null or b.id = branch_id)
+    order by b.created_at, b.id
+  ));
+end $$;
+
+grant execute on function public.compare_branches to authenticated;
+
+-- schemas/5-rpc/correct_ticket.sql
+
+-- Staff mend a name or a party size. The guest keeps their place.
+create function public.correct_ticket(ticket_id uuid, changes jsonb, request_id text default null) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  ticket public.tickets := private.lock_ticket_as('staff', ticket_id);
+  mended public.tickets;
+begin
+  perform private.require_fields(changes, '{display_name, party_size}');
+  if private.is_new_request(request_id, 'correct_ticket', ticket_id) then
+    perform private.require_state(ticket, 'waiting', 'called');
+    changes := to_jsonb(ticket) || changes;
+    mended := private.draft_ticket(ticket.source, changes ->> 'display_name', changes ->> 'party_size', null, null);
+
+    update public.tickets t set display_name = mended.display_name, party_size = mended.party_size
+    where t.id = ticket_id
+    returning * into ticket;
+    perform private.record_change(ticket, 'corrected');
+    perform private.publish(ticket.branch_id);
+  end if;
+  return private.ticket_reply(ticket_id);
+end $$;
+
+grant execute on function public.correct_ticket to authenticated;
+
 -- schemas/5-rpc/create_business.sql
 
 create function public.create_business(name text, branch jsonb default '{}', request_id text default null)
@@ -1999,10 +2349,8 @@ language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
 declare
   email text := private.verified_email();
-  moment timestamptz := private.now();
   request record;
   business_id uuid;
-  created public.branches;
 begin
   perform private.allow_if(email is not null);
   if not exists (select from private.allowed_owners o where o.email in (email, '*')) then
@@ -2013,10 +2361,6 @@ begin
   if name is null then
     raise 'business_name_required';
   end if;
-  branch := coalesce(branch, '{}');
-  if jsonb_typeof(branch) <> 'object' then
-    raise 'invalid_input';
-  end if;
 
   request := private.claim_request(request_id, 'create_business', null, gen_random_uuid());
   if request.is_repeat then
@@ -2024,23 +2368,10 @@ begin
   end if;
 
   perform private.ensure_profile();
-  insert into public.businesses as z (owner_id, name, created_at) values (auth.uid(), name, moment)
+  insert into public.businesses as z (owner_id, name, created_at) values (auth.uid(), name, private.now())
   returning z.id into business_id;
-  insert into public.branches (id, business_id, name_en, join_code, created_at)
-  values (request.result_id, business_id, name, private.random_join_code(), moment)
-  returning * into created;
-  insert into public.lines (branch_id, is_main, created_at) values (created.id, true, moment);
-  insert into public.staff_members values (created.id, auth.uid(), 'owner', moment);
-
-  -- A bare `name` is filed under its script. With no name at all, the branch takes the business's.
-  name := coalesce(
-    private.parse_text(branch ->> 'name', 80, 'branch_name_too_long'),
-    case when not branch ?| '{name_en,name_ar}' then name end
-  );
-  created.name_en := case when name !~ '[\u0600-\u06ff]' then name end;
-  created.name_ar := case when name ~ '[\u0600-\u06ff]' then name end;
-  perform private.save_branch_settings(created, branch - 'name');
-  return private.branch_reply(created.id);
+  perform private.open_branch(request.result_id, business_id, branch, name);
+  return private.branch_reply(request.result_id);
 end $$;
 
 grant execute on function public.create_business to authenticated;
@@ -2105,13 +2436,12 @@ begin
   if not private.is_new_request(request_id, 'delete_business', business_id) then
     return;
   end if;
-  perform from public.businesses z where z.id = business_id and z.owner_id = auth.uid() for update;
-  perform private.allow_if(found and private.verified_email() is not null);
+  perform private.lock_own_business(business_id);
 
   branch_ids := array(select b.id from public.branches b where b.business_id = business_id order by 1);
   perform private.lock_branch(branch_id) from unnest(branch_ids) branch_id;
   if exists (select from public.tickets t where t.branch_id = any (branch_ids) and t.closed_at is null) then
-    raise 'business_has_guests';
+    raise 'guests_still_in_line';
   end if;
 
   update public.branches b set archived_at = private.now() where b.id = any (branch_ids);
@@ -2121,6 +2451,72 @@ begin
 end $$;
 
 grant execute on function public.delete_business to authenticated;
+
+-- schemas/5-rpc/export_tickets.sql
+
+-- One day's tickets, as a report counts them, in one value, which no host's limit on rows can cut short.
+-- Times are by the branch's clock.
+create function public.export_tickets(branch_id uuid, day text) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.owned_branch(branch_id);
+  wanted date := private.parse_date(day);
+  clock constant text := 'YYYY-MM-DD HH24:MI:SS';
+begin
+  return (
+    select coalesce(jsonb_agg(exported order by r.joined_at, exported.number), '[]')
+    from private.reported_tickets(branch_id, wanted, wanted) r, lateral (
+      select r.day, t.number, t.display_name, t.party_size, t.note, t.source, r.outcome,
+        to_char(t.joined_at at time zone branch.timezone, clock) as joined_at,
+        to_char(t.first_called_at at time zone branch.timezone, clock) as called_at,
+        to_char(t.closed_at at time zone branch.timezone, clock) as closed_at,
+        t.quoted_minutes, round(r.wait_minutes::numeric, 1) as wait_minutes,
+        round(r.service_minutes::numeric, 1) as service_minutes,
+        (select u.email from auth.users u where u.id = r.called_by) as called_by,
+        f.stars, f.comment
+      from public.tickets t left join public.feedback f on f.ticket_id = t.id
+      where t.id = r.id
+      -- Keeps this a look-up for each ticket, however large the table.
+      offset 0
+    ) exported
+  );
+end $$;
+
+grant execute on function public.export_tickets to authenticated;
+
+-- schemas/5-rpc/find_tickets.sql
+
+-- Up to 50 tickets that staff can still act on, by number or by part of a name, however long the line.
+-- With nothing to search for, those that ended in the last hour.
+create function public.find_tickets(branch_id uuid, search text default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  ended_since timestamptz := private.bring_back_since();
+  wanted text;
+begin
+  perform private.allow_if(private.role_at(branch_id) is not null);
+  wanted := private.searchable(private.parse_text(search, 30, 'name_too_long'));
+
+  return to_jsonb(array(
+    select (select private.ticket_fields(t) from public.tickets t where t.id = found.id)
+    from (
+      select c.* from (
+        select t.id, t.number, t.display_name, t.closed_at from public.tickets t
+        where t.branch_id = branch_id and t.closed_at is null and wanted is not null
+        union all
+        select t.id, t.number, t.display_name, t.closed_at from public.tickets t
+        where t.branch_id = branch_id and t.closed_at > ended_since and t.replaced_by is null
+      ) c
+      where wanted is null or c.number::text = ltrim(wanted, '#0') or strpos(private.searchable(c.display_name), wanted) > 0
+      order by c.closed_at desc nulls first, c.number limit 50
+    ) found
+    order by found.closed_at desc nulls first, found.number
+  ));
+end $$;
+
+grant execute on function public.find_tickets to authenticated;
 
 -- schemas/5-rpc/finish_handover.sql
 
@@ -2205,6 +2601,58 @@ end $$;
 
 grant execute on function public.get_console to authenticated;
 
+-- schemas/5-rpc/get_reports.sql
+
+create function public.get_reports(branch_id uuid, days text default '7') returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.owned_branch(branch_id);
+  first_day date := private.first_report_day(branch, days);
+  today date := private.service_day(branch, private.now());
+begin
+  return (
+    with reported as materialized (select * from private.reported_tickets(branch_id, first_day)),
+    by_day as (
+      select r.day, count(*) as joined, count(*) filter (where r.outcome = 'served') as served,
+        round(avg(r.wait_minutes)::numeric, 1) as average_wait
+      from reported r group by 1
+    ),
+    by_hour as (
+      select to_char(h.local_hour, 'dy') as weekday, date_part('hour', h.local_hour) as hour, sum(h.joins) as joins
+      from (
+        select date_trunc('hour', r.joined_at at time zone branch.timezone) as local_hour, count(*) as joins
+        from reported r group by 1
+      ) h
+      group by 1, 2
+    ),
+    by_caller as (
+      select r.called_by as user_id, (select u.email from auth.users u where u.id = r.called_by) as email,
+        count(*) as called, count(*) filter (where r.outcome = 'served') as served,
+        count(*) filter (where r.outcome = 'no_show') as no_shows,
+        round(avg(r.service_minutes)::numeric, 1) as average_service_minutes
+      from reported r where r.called_by is not null group by r.called_by
+    ),
+    by_stars as (select f.stars, count(*) as ratings from private.reported_feedback(branch, first_day) f group by 1)
+    select jsonb_build_object(
+      'timezone', branch.timezone,
+      'totals', private.report_totals(branch, first_day),
+      'days', array(
+        select jsonb_build_object(
+          'day', first_day + n, 'joined', coalesce(d.joined, 0), 'served', coalesce(d.served, 0),
+          'average_wait_minutes', d.average_wait
+        )
+        from generate_series(0, today - first_day) n left join by_day d on d.day = first_day + n order by n
+      ),
+      'busy_hours', array(select to_jsonb(h) from by_hour h order by h.weekday, h.hour),
+      'staff', array(select to_jsonb(c) from by_caller c order by c.served desc, c.email),
+      'stars', array(select coalesce(s.ratings, 0) from generate_series(1, 5) n left join by_stars s on s.stars = n order by n)
+    ) || public.list_feedback(branch_id, days)
+  );
+end $$;
+
+grant execute on function public.get_reports to authenticated;
+
 -- schemas/5-rpc/get_ticket.sql
 
 create function public.get_ticket(ticket_id uuid) returns jsonb
@@ -2233,20 +2681,25 @@ grant execute on function public.get_venue to anon, authenticated;
 
 -- schemas/5-rpc/get_venue_trends.sql
 
--- What a venue is usually like. It is apart from get_venue, which every change broadcasts.
+-- What a venue is usually like, and its special hours in the next 30 days.
+-- It is apart from get_venue, which every change broadcasts.
 create function public.get_venue_trends(branch_id uuid) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 #variable_conflict use_variable
 declare
   moment timestamptz := private.now();
   branch public.branches := private.find_branch(branch_id);
-  day date := coalesce(private.open_shift_day(branch, moment), private.local_day(branch, moment));
+  day date := private.service_day(branch, moment);
 begin
   return jsonb_build_object(
     'average_wait_minutes', private.average_wait(branch.id),
     'weekday', to_char(day::timestamp, 'dy'),
     'hour', private.hour_of_day(branch, day, moment),
-    'busy_hours', private.busy_hours(branch, day)
+    'busy_hours', private.busy_hours(branch, day),
+    'special_hours', array(
+      select entry from jsonb_array_elements(branch.special_hours) entry
+      where (entry ->> 'to')::date >= day and (entry ->> 'from')::date <= day + 30 order by entry ->> 'from'
+    )
   );
 end $$;
 
@@ -2340,10 +2793,47 @@ begin
   return (
     select coalesce(jsonb_agg(private.branch_reply(s.branch_id) order by s.added_at, s.branch_id), '[]')
     from public.staff_members s where s.user_id = auth.uid()
+      and (s.role = 'owner' or (select b.archived_at is null from public.branches b where b.id = s.branch_id))
   );
 end $$;
 
 grant execute on function public.list_branches to authenticated;
+
+-- schemas/5-rpc/list_feedback.sql
+
+-- A report's feedback, newest first, 20 at a time. `before` is the last one of the page before.
+create function public.list_feedback(branch_id uuid, days text default '7', before uuid default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  page_size constant integer := 20;
+  branch public.branches := private.owned_branch(branch_id);
+  first_day date := private.first_report_day(branch, days);
+  before_time timestamptz := case
+    when before is null then 'infinity'
+    else (select f.created_at from public.feedback f where f.id = before and f.branch_id = branch_id)
+  end;
+  entries jsonb;
+begin
+  entries := to_jsonb(array(
+    select (
+      select jsonb_build_object(
+        'id', page.id, 'ticket_id', t.id, 'number', t.number, 'display_name', t.display_name,
+        'stars', page.stars, 'comment', page.comment,
+        'created_at', page.created_at, 'created_at_local', page.created_at at time zone branch.timezone
+      )
+      from public.tickets t where t.id = page.ticket_id
+    )
+    from (
+      select * from private.reported_feedback(branch, first_day) f where (f.created_at, f.id) < (before_time, before)
+      order by f.created_at desc, f.id desc limit page_size + 1
+    ) page
+    order by page.created_at desc, page.id desc
+  ));
+  return jsonb_build_object('feedback', entries - page_size, 'has_more_feedback', jsonb_array_length(entries) > page_size);
+end $$;
+
+grant execute on function public.list_feedback to authenticated;
 
 -- schemas/5-rpc/list_history.sql
 
@@ -2387,6 +2877,31 @@ begin
 end $$;
 
 grant execute on function public.list_history to authenticated;
+
+-- schemas/5-rpc/list_staff.sql
+
+-- An invitation looks the same whether or not its address has an account.
+create function public.list_staff(branch_id uuid) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.owned_branch(branch_id);
+  owner_id uuid := (select z.owner_id from public.businesses z where z.id = branch.business_id);
+begin
+  return jsonb_build_object(
+    'members', array(
+      select jsonb_build_object('user_id', s.user_id, 'email', u.email, 'role', s.role, 'owns_business', s.user_id = owner_id)
+      from public.staff_members s join auth.users u on u.id = s.user_id
+      where s.branch_id = branch_id order by s.user_id = owner_id desc, u.email
+    ),
+    'invitations', array(
+      select jsonb_build_object('email', i.email, 'role', i.role, 'expires_at', i.expires_at)
+      from private.invitations i where i.branch_id = branch_id and i.expires_at > private.now() order by i.email
+    )
+  );
+end $$;
+
+grant execute on function public.list_staff to authenticated;
 
 -- schemas/5-rpc/list_tickets.sql
 
@@ -2485,28 +3000,36 @@ grant execute on function public.register_device to authenticated;
 create function public.remove_staff(branch_id uuid, user_id uuid, request_id text default null) returns void
 language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
-declare
-  branch public.branches := private.lock_branch_as('owner', branch_id);
 begin
-  if exists (select from public.businesses z where z.id = branch.business_id and z.owner_id = user_id) then
-    raise 'cannot_remove_business_owner';
-  end if;
-
+  perform private.require_removable_owner(private.lock_branch_as('owner', branch_id), user_id);
   if private.is_new_request(request_id, 'remove_staff', branch_id) then
+    perform private.drop_invitations_of(branch_id, user_id);
     delete from public.staff_members s where s.branch_id = branch_id and s.user_id = user_id;
     if not found then
       raise 'staff_not_found';
     end if;
-    -- Or an unopened invitation, to them or from them, would let them straight back in.
-    delete from private.invitations i
-    where i.branch_id = branch_id
-      and (i.invited_by = user_id or i.email = (select lower(u.email) from auth.users u where u.id = user_id));
     -- Their open console rereads, and is refused.
     perform private.publish(branch_id);
   end if;
 end $$;
 
 grant execute on function public.remove_staff to authenticated;
+
+-- schemas/5-rpc/replace_join_code.sql
+
+-- Posters with the old code stop working. Those already in line keep their places.
+create function public.replace_join_code(branch_id uuid, request_id text default null) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.lock_branch_as('owner', branch_id);
+  if private.is_new_request(request_id, 'replace_join_code', branch_id) then
+    update public.branches b set join_code = private.random_join_code() where b.id = branch_id;
+    perform private.publish(branch_id);
+  end if;
+  return private.branch_reply(branch_id);
+end $$;
+
+grant execute on function public.replace_join_code to authenticated;
 
 -- schemas/5-rpc/set_queue_state.sql
 
@@ -2517,6 +3040,30 @@ begin
 end $$;
 
 grant execute on function public.set_queue_state to authenticated;
+
+-- schemas/5-rpc/set_staff_role.sql
+
+create function public.set_staff_role(branch_id uuid, user_id uuid, role text, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.lock_branch_as('owner', branch_id);
+  wanted public.staff_role := private.parse_choice(role, '{owner,staff}', 'invalid_role');
+begin
+  if private.is_new_request(request_id, 'set_staff_role', branch_id) then
+    if wanted = 'staff' then
+      perform private.require_removable_owner(branch, user_id);
+      perform private.drop_invitations_of(branch_id, user_id);
+    end if;
+    update public.staff_members s set role = wanted where s.branch_id = branch_id and s.user_id = user_id;
+    if not found then
+      raise 'staff_not_found';
+    end if;
+    perform private.publish(branch_id);
+  end if;
+end $$;
+
+grant execute on function public.set_staff_role to authenticated;
 
 -- schemas/5-rpc/skip_ticket.sql
 
@@ -2614,7 +3161,7 @@ begin
 
   if private.is_new_request(request_id, 'update_branch', branch_id) then
     branch := private.save_branch_settings(branch, changes);
-    if changes ?| '{hours,timezone}' then
+    if changes ?| '{hours,special_hours,timezone}' then
       update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.issued_at)
       where t.branch_id = branch_id and t.closed_at is null;
     end if;
@@ -2659,3 +3206,21 @@ begin
 end $$;
 
 grant execute on function public.update_ticket to authenticated;
+
+-- schemas/5-rpc/withdraw_invitation.sql
+
+create function public.withdraw_invitation(branch_id uuid, email text, request_id text default null) returns void
+language plpgsql security definer set search_path = '' as $$
+#variable_conflict use_variable
+begin
+  perform private.lock_branch_as('owner', branch_id);
+  if private.is_new_request(request_id, 'withdraw_invitation', branch_id) then
+    delete from private.invitations i where i.branch_id = branch_id and i.email = private.parse_email(email);
+    -- It may have been taken up a moment ago, and the owner must not think that they are out.
+    if not found then
+      raise 'invitation_not_found';
+    end if;
+  end if;
+end $$;
+
+grant execute on function public.withdraw_invitation to authenticated;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
-import { rpcs as contract } from '../../app/src/api/contract.ts';
+import { rpcs as contract } from '../../app/src/api/contract/index.ts';
 import { broadcastsOf, clock, newAccount, newGuest, newVenue, refusalOf, runTimedWork, sql } from './support/world.ts';
 
 async function visit(venue, guest, outcome = 'served', args = {}) {
@@ -220,7 +220,7 @@ describe('deleting an account', () => {
 
     expect(await refusalOf(venue.owner.rpc('delete_account'))).toBe('owns_business');
     expect(await remove(coOwner)).toBe('not_allowed');
-    expect(await remove()).toBe('business_has_guests');
+    expect(await remove()).toBe('guests_still_in_line');
     await venue.close(await venue.callNext(venue.owner, { counter_id: await venue.addCounter() }), 'no_show');
     await venue.act('bring_back', ticket, { state: 'served' });
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { broadcasts, rpcs as contract } from '../../app/src/api/contract.ts';
+import { broadcasts, rpcs as contract } from '../../app/src/api/contract/index.ts';
 import { newScene } from './support/scene.ts';
 import { broadcastsOf, rpcs } from './support/world.ts';
 

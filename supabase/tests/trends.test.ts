@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { rpcs as contract } from '../../app/src/api/contract.ts';
+import { rpcs as contract } from '../../app/src/api/contract/index.ts';
 import { everyDay } from '../../test-support/hours.ts';
 import { clock, newVenue, signedOut } from './support/world.ts';
 

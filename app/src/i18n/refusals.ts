@@ -51,7 +51,7 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   comment_too_long: msg`The comment must be 500 characters or fewer.`,
 
   owns_business: msg`You own a business. Delete it first, in its branch settings under Business mode.`,
-  business_has_guests: msg`Guests are still in line. Serve or remove them first.`,
+  guests_still_in_line: msg`Guests are still in line. Serve or remove them first.`,
   business_name_differs: msg`That isn’t the business’s name.`,
   business_name_required: msg`Enter the business’s name.`,
   business_name_too_long: msg`The name must be 80 characters or fewer.`,

@@ -9,7 +9,7 @@ create type public.ticket_state as enum ('waiting', 'called', 'served', 'no_show
 create type public.close_reason as enum ('grace_expired', 'day_ended', 'recorded_late');
 
 create type public.ticket_action as enum (
-  'joined', 'updated', 'called', 'called_again', 'skipped', 'arrived',
+  'joined', 'updated', 'corrected', 'called', 'called_again', 'skipped', 'arrived',
   'served', 'no_show', 'left', 'removed', 'brought_back'
 );
 

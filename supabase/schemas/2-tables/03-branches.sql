@@ -12,6 +12,7 @@ create table public.branches (
     "thu": ["00:00", "00:00"], "fri": ["00:00", "00:00"], "sat": ["00:00", "00:00"],
     "sun": ["00:00", "00:00"]
   }',
+  special_hours jsonb not null default '[]',
   service_minutes integer not null default 10,
   grace_minutes integer not null default 5,
   busy_threshold integer not null default 10,

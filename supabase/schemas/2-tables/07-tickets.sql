@@ -31,6 +31,8 @@ create table public.tickets (
   -- The wait ends here, however often the guest is called again.
   first_called_at timestamptz,
   called_at timestamptz,
+  -- No foreign key: reports outlive accounts.
+  called_by uuid,
   grace_deadline timestamptz,
   arrived_at timestamptz,
   closed_at timestamptz,
@@ -45,6 +47,7 @@ create index tickets_called on public.tickets (branch_id, called_at) where state
 create index tickets_grace on public.tickets (grace_deadline) where grace_deadline is not null;
 create index tickets_expiry on public.tickets (expires_at) where closed_at is null;
 create index tickets_missed on public.tickets (branch_id, closed_at) where state = 'no_show';
+create index tickets_ended on public.tickets (branch_id, closed_at) where closed_at is not null;
 create index tickets_served on public.tickets (line_id, closed_at) where state = 'served';
 create index tickets_calls on public.tickets (branch_id, called_at) where called_at is not null;
 create index tickets_by_day on public.tickets (branch_id, service_day);

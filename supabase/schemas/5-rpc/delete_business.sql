@@ -8,13 +8,12 @@ begin
   if not private.is_new_request(request_id, 'delete_business', business_id) then
     return;
   end if;
-  perform from public.businesses z where z.id = business_id and z.owner_id = auth.uid() for update;
-  perform private.allow_if(found and private.verified_email() is not null);
+  perform private.lock_own_business(business_id);
 
   branch_ids := array(select b.id from public.branches b where b.business_id = business_id order by 1);
   perform private.lock_branch(branch_id) from unnest(branch_ids) branch_id;
   if exists (select from public.tickets t where t.branch_id = any (branch_ids) and t.closed_at is null) then
-    raise 'business_has_guests';
+    raise 'guests_still_in_line';
   end if;
 
   update public.branches b set archived_at = private.now() where b.id = any (branch_ids);

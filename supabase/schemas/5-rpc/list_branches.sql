@@ -16,6 +16,7 @@ begin
   return (
     select coalesce(jsonb_agg(private.branch_reply(s.branch_id) order by s.added_at, s.branch_id), '[]')
     from public.staff_members s where s.user_id = auth.uid()
+      and (s.role = 'owner' or (select b.archived_at is null from public.branches b where b.id = s.branch_id))
   );
 end $$;
 

@@ -11,7 +11,7 @@ begin
 
   if private.is_new_request(request_id, 'update_branch', branch_id) then
     branch := private.save_branch_settings(branch, changes);
-    if changes ?| '{hours,timezone}' then
+    if changes ?| '{hours,special_hours,timezone}' then
       update public.tickets t set expires_at = private.ticket_expiry(branch, t.service_day, t.issued_at)
       where t.branch_id = branch_id and t.closed_at is null;
     end if;

@@ -14,18 +14,25 @@ export async function newScene() {
   const { business_id } = await venue.owner.rpc('create_business', { name: 'Idle' });
 
   const { here } = venue;
+  await venue.owner.rpc('invite_staff', { ...here, email: 'invited@example.com' });
   const goodArguments = {
+    add_branch: { business_id, branch: { name_en: 'North' } },
     add_walk_in: { ...here, display_name: 'Lina', party_size: 2 },
     bring_back: { ticket_id: removed.id, state: 'waiting' },
     call_again: { ticket_id: called.id },
     call_next: here,
     call_ticket: { ticket_id: waiting.id },
     close_ticket: { ticket_id: called.id, outcome: 'served' },
+    compare_branches: here,
+    correct_ticket: { ticket_id: waiting.id, changes: { party_size: 3 } },
     create_business: { name: 'Second', branch: { name_en: 'Main', timezone: 'Asia/Riyadh' } },
     delete_account: {},
     delete_business: { business_id },
+    export_tickets: { ...here, day: '2027-01-05' },
+    find_tickets: here,
     finish_handover: { token },
     get_console: here,
+    get_reports: { ...here, days: 30 },
     get_ticket: { ticket_id: waiting.id },
     get_venue: here,
     get_venue_trends: here,
@@ -34,18 +41,23 @@ export async function newScene() {
     join_remotely: { ...here, display_name: 'Lina', party_size: 2 },
     leave_queue: { ticket_id: waiting.id },
     list_branches: {},
+    list_feedback: here,
     list_history: {},
+    list_staff: here,
     list_tickets: {},
     mark_arrived: { ticket_id: called.id },
     open_ticket: { secret: waiting.secret },
     register_device: { ticket_id: waiting.id, platform: 'ios', device_token: 'installation-1' },
     remove_staff: { ...here, user_id: otherStaff.id },
+    replace_join_code: here,
+    set_staff_role: { ...here, user_id: otherStaff.id, role: 'owner' },
     set_queue_state: { ...here, state: 'paused' },
     skip_ticket: { ticket_id: called.id },
     start_handover: {},
     submit_feedback: { ticket_id: served.id, stars: 4, comment: 'Quick' },
     update_branch: { ...here, changes: { grace_minutes: 3 } },
     update_ticket: { ticket_id: waiting.id, changes: { on_my_way: true } },
+    withdraw_invitation: { ...here, email: 'invited@example.com' },
   };
 
   const forHolders = [

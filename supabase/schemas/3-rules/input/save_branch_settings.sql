@@ -6,8 +6,8 @@ declare
   typed text;
 begin
   perform private.require_fields(changes, '{
-    name_en, name_ar, lat, lng, timezone, hours, service_minutes, grace_minutes, busy_threshold,
-    remote_join, queue_state
+    name_en, name_ar, lat, lng, timezone, hours, special_hours, service_minutes, grace_minutes, busy_threshold,
+    remote_join, queue_state, archived
   }');
 
   for field, typed in select * from jsonb_each_text(changes) loop
@@ -18,11 +18,15 @@ begin
       when 'lng' then branch.lng := private.parse_coordinate(typed, 180);
       when 'timezone' then branch.timezone := private.parse_timezone(typed);
       when 'hours' then branch.hours := private.parse_hours(changes -> field);
+      when 'special_hours' then branch.special_hours := private.parse_special_hours(changes -> field);
       when 'service_minutes' then branch.service_minutes := private.parse_number(typed, 1, 240, 'invalid_service_minutes');
       when 'grace_minutes' then branch.grace_minutes := private.parse_number(typed, 1, 30, 'invalid_grace_minutes');
       when 'busy_threshold' then branch.busy_threshold := private.parse_number(typed, 1, 5000, 'invalid_busy_threshold');
       when 'remote_join' then branch.remote_join := private.parse_choice(typed, '{true,false}', 'invalid_input');
       when 'queue_state' then branch.queue_state := private.parse_choice(typed, '{open,paused,closed}', 'invalid_queue_state');
+      when 'archived' then branch.archived_at := case private.parse_choice(typed, '{true,false}', 'invalid_input')
+        when 'true' then coalesce(branch.archived_at, private.now())
+      end;
     end case;
   end loop;
 
@@ -30,13 +34,18 @@ begin
     raise 'branch_name_required';
   elsif (branch.lat is null) <> (branch.lng is null) then
     raise 'invalid_location';
+  elsif branch.archived_at is not null
+    and exists (select from public.tickets t where t.branch_id = branch.id and t.closed_at is null)
+  then
+    raise 'guests_still_in_line';
   end if;
 
   update public.branches b set
     name_en = branch.name_en, name_ar = branch.name_ar, lat = branch.lat, lng = branch.lng,
     timezone = branch.timezone, hours = branch.hours, service_minutes = branch.service_minutes,
     grace_minutes = branch.grace_minutes, busy_threshold = branch.busy_threshold,
-    remote_join = branch.remote_join, queue_state = branch.queue_state
+    remote_join = branch.remote_join, queue_state = branch.queue_state,
+    special_hours = branch.special_hours, archived_at = branch.archived_at
   where b.id = branch.id;
   return branch;
 end $$;

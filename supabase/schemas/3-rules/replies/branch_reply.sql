@@ -12,6 +12,8 @@ begin
     'business_name', business.name,
     'owns_business', business.owner_id = auth.uid(),
     'role', private.role_at(branch.id),
+    'archived', branch.archived_at is not null,
+    'special_hours', branch.special_hours,
     'service_minutes', branch.service_minutes,
     'grace_minutes', branch.grace_minutes,
     'busy_threshold', branch.busy_threshold,

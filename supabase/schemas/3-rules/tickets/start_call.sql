@@ -15,7 +15,7 @@ begin
 
   update public.tickets t set
     state = 'called', counter_id = counter_id, called_at = moment, arrived_at = null,
-    first_called_at = coalesce(t.first_called_at, moment),
+    first_called_at = coalesce(t.first_called_at, moment), called_by = auth.uid(),
     grace_deadline = moment + (select make_interval(mins => b.grace_minutes) from public.branches b where b.id = t.branch_id)
   where t.id = ticket.id
   returning * into ticket;

@@ -9,7 +9,7 @@ declare
 begin
   for days_on in 0 .. last_day - first_day loop
     day := first_day + days_on;
-    times := coalesce(branch.hours -> to_char(day::timestamp, 'dy'), '[]');
+    times := private.times_on(branch, day);
     for i in 0 .. jsonb_array_length(times) - 2 by 2 loop
       opens := times ->> i;
       closes := times ->> i + 1;

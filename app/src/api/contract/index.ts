@@ -1,0 +1,121 @@
+// The RPCs as the app knows them. The app imports only types from here, so the schemas cost it nothing;
+// the database's tests check them against the real functions and their replies.
+import * as v from 'valibot';
+import { branchTotals, exportedTicket, feedbackPage, reports } from './report-shapes';
+import {
+  branch,
+  branchChanges,
+  consoleReply,
+  count,
+  feedback,
+  id,
+  listedTicket,
+  locale,
+  queueState,
+  role,
+  staff,
+  text,
+  ticket,
+  ticketChanges,
+  ticketProgress,
+  trends,
+  typedNumber,
+  venue,
+  venueHeading,
+  visit,
+} from './shapes';
+
+export type * from './shapes';
+
+const request = { request_id: v.optional(text) };
+const onBranch = { branch_id: id, ...request };
+const onTicket = { ticket_id: id, ...request };
+const inReport = { branch_id: id, days: v.optional(count) };
+const party = { party_size: v.optional(typedNumber), note: v.optional(text), locale: v.optional(locale) };
+
+export const rpcs = {
+  get_venue: { args: v.strictObject({ join_code: v.optional(text), branch_id: v.optional(id) }), reply: venue },
+  get_venue_trends: { args: v.strictObject({ branch_id: id }), reply: trends },
+  join_queue: { args: v.strictObject({ join_code: text, display_name: text, ...party, ...request }), reply: ticket },
+  join_remotely: { args: v.strictObject({ ...onBranch, display_name: text, ...party }), reply: ticket },
+  list_tickets: { args: v.strictObject({}), reply: v.array(ticket) },
+  open_ticket: { args: v.strictObject({ secret: text }), reply: ticket },
+  update_ticket: { args: v.strictObject({ ...onTicket, changes: ticketChanges }), reply: ticket },
+  leave_queue: { args: v.strictObject(onTicket), reply: ticket },
+  submit_feedback: { args: v.strictObject({ ...onTicket, stars: count, comment: v.optional(text) }), reply: feedback },
+
+  list_history: {
+    args: v.strictObject({ before: v.optional(id) }),
+    reply: v.strictObject({ visits: v.array(visit), has_more: v.boolean() }),
+  },
+  start_handover: { args: v.strictObject({}), reply: v.strictObject({ token: text }) },
+  finish_handover: { args: v.strictObject({ token: text, ...request }), reply: v.null() },
+  delete_account: { args: v.strictObject({ secrets: v.optional(v.array(text)) }), reply: v.null() },
+
+  delete_business: { args: v.strictObject({ business_id: id, ...request }), reply: v.null() },
+  create_business: {
+    args: v.strictObject({ name: text, branch: v.optional(branchChanges), ...request }),
+    reply: branch,
+  },
+  list_branches: { args: v.strictObject({}), reply: v.array(branch) },
+  update_branch: { args: v.strictObject({ ...onBranch, changes: branchChanges }), reply: branch },
+  add_branch: { args: v.strictObject({ business_id: id, branch: branchChanges, ...request }), reply: branch },
+  replace_join_code: { args: v.strictObject(onBranch), reply: branch },
+
+  list_staff: { args: v.strictObject({ branch_id: id }), reply: staff },
+  invite_staff: { args: v.strictObject({ ...onBranch, email: text, role: v.optional(role) }), reply: v.null() },
+  withdraw_invitation: { args: v.strictObject({ ...onBranch, email: text }), reply: v.null() },
+  set_staff_role: { args: v.strictObject({ ...onBranch, user_id: id, role }), reply: v.null() },
+  remove_staff: { args: v.strictObject({ ...onBranch, user_id: id }), reply: v.null() },
+
+  get_reports: { args: v.strictObject(inReport), reply: reports },
+  list_feedback: { args: v.strictObject({ ...inReport, before: v.optional(id) }), reply: feedbackPage },
+  compare_branches: { args: v.strictObject(inReport), reply: v.array(branchTotals) },
+  export_tickets: { args: v.strictObject({ branch_id: id, day: text }), reply: v.array(exportedTicket) },
+
+  find_tickets: { args: v.strictObject({ branch_id: id, search: v.optional(text) }), reply: v.array(listedTicket) },
+  correct_ticket: {
+    args: v.strictObject({
+      ...onTicket,
+      changes: v.partial(v.strictObject({ display_name: text, party_size: typedNumber })),
+    }),
+    reply: ticket,
+  },
+  get_console: { args: v.strictObject({ branch_id: id, since: v.optional(count) }), reply: consoleReply },
+  set_queue_state: { args: v.strictObject({ ...onBranch, state: queueState }), reply: branch },
+  add_walk_in: { args: v.strictObject({ ...onBranch, display_name: v.optional(text), ...party }), reply: ticket },
+  call_next: { args: v.strictObject(onBranch), reply: v.nullable(ticket) },
+  call_ticket: { args: v.strictObject(onTicket), reply: ticket },
+  call_again: { args: v.strictObject(onTicket), reply: ticket },
+  mark_arrived: { args: v.strictObject(onTicket), reply: ticket },
+  skip_ticket: { args: v.strictObject(onTicket), reply: ticket },
+  close_ticket: {
+    args: v.strictObject({ ...onTicket, outcome: v.picklist(['served', 'no_show', 'removed']) }),
+    reply: ticket,
+  },
+  bring_back: {
+    args: v.strictObject({ ...onTicket, state: v.optional(v.picklist(['waiting', 'served'])) }),
+    reply: ticket,
+  },
+};
+
+/** What is broadcast to each audience. */
+export const broadcasts = {
+  venue: v.object({ version: count, venue }),
+  ticket: v.object({ version: count, ticket: ticketProgress }),
+  staff: v.object({ version: count }),
+  line: v.object({
+    version: count,
+    order: text,
+    waits: v.array(v.strictTuple([count, v.number()])),
+    wait_step: count,
+    venue: venueHeading,
+  }),
+};
+
+export type RpcName = keyof typeof rpcs;
+export type RpcArgs<Name extends RpcName> = v.InferInput<(typeof rpcs)[Name]['args']>;
+export type RpcReply<Name extends RpcName> = v.InferOutput<(typeof rpcs)[Name]['reply']>;
+
+export type Audience = keyof typeof broadcasts;
+export type Broadcast<To extends Audience> = v.InferOutput<(typeof broadcasts)[To]>;

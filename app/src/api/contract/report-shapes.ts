@@ -1,0 +1,76 @@
+import * as v from 'valibot';
+import { count, id, text, time, venueName, weekday } from './shapes';
+
+/** Null when there is nothing to work it out from. */
+const figure = v.nullable(v.number());
+
+const totals = v.strictObject({
+  joined: count,
+  served: count,
+  no_shows: count,
+  walk_aways: count,
+  no_show_rate: figure,
+  walk_away_rate: figure,
+  average_wait_minutes: figure,
+  median_wait_minutes: figure,
+  p90_wait_minutes: figure,
+  ratings: count,
+  average_stars: figure,
+});
+
+export const branchTotals = v.strictObject({ id, ...venueName.entries, totals });
+
+export const feedbackPage = v.strictObject({
+  feedback: v.array(
+    v.strictObject({
+      id,
+      ticket_id: id,
+      number: count,
+      display_name: v.nullable(text),
+      stars: count,
+      comment: v.nullable(text),
+      created_at: time,
+      created_at_local: text,
+    }),
+  ),
+  has_more_feedback: v.boolean(),
+});
+
+export const reports = v.strictObject({
+  timezone: text,
+  totals,
+  days: v.array(v.strictObject({ day: text, joined: count, served: count, average_wait_minutes: figure })),
+  busy_hours: v.array(v.strictObject({ weekday, hour: count, joins: count })),
+  staff: v.array(
+    v.strictObject({
+      user_id: id,
+      email: v.nullable(text),
+      called: count,
+      served: count,
+      no_shows: count,
+      average_service_minutes: figure,
+    }),
+  ),
+  /** How many gave one star, and so on up to five. */
+  stars: v.array(count),
+  ...feedbackPage.entries,
+});
+
+export const exportedTicket = v.strictObject({
+  day: text,
+  number: count,
+  display_name: v.nullable(text),
+  party_size: count,
+  note: v.nullable(text),
+  source: v.picklist(['qr', 'remote', 'walk_in']),
+  outcome: v.picklist(['waiting', 'called', 'served', 'no_show', 'left', 'removed', 'expired']),
+  joined_at: text,
+  called_at: v.nullable(text),
+  closed_at: v.nullable(text),
+  quoted_minutes: count,
+  wait_minutes: figure,
+  service_minutes: figure,
+  called_by: v.nullable(text),
+  stars: figure,
+  comment: v.nullable(text),
+});

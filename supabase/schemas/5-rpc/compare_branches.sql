@@ -1,0 +1,19 @@
+-- The totals of each working branch of this one's business that the caller owns, each in its own time zone.
+create function public.compare_branches(branch_id uuid, days text default '7') returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+#variable_conflict use_variable
+declare
+  branch public.branches := private.owned_branch(branch_id);
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'id', b.id, 'name_en', b.name_en, 'name_ar', b.name_ar,
+      'totals', private.report_totals(b, private.first_report_day(b, days))
+    )
+    from public.branches b
+    where b.business_id = branch.business_id and private.role_at(b.id) = 'owner' and (b.archived_at is null or b.id = branch_id)
+    order by b.created_at, b.id
+  ));
+end $$;
+
+grant execute on function public.compare_branches to authenticated;
