@@ -9,18 +9,24 @@ const program = new Command('virtual-queue').description("Hold a place in a venu
 addSettingOptions(program.command('serve'))
   .description('run the queue, its pages and its database on this machine')
   .action(async (given: Record<string, string>) => {
-    const stop = await serve(parseSettings(given));
+    const settings = parseSettings(given);
+    const starting = serve(settings);
+    // A demo that is interrupted while it starts still has a folder to remove. Any other start may simply die.
+    if (!settings.demo) await starting;
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
       process.on(signal, () => {
-        stop().then(
-          () => process.exit(0),
-          (error: unknown) => {
-            logFailure('could not stop cleanly', error);
-            process.exit(1);
-          },
-        );
+        starting
+          .then((stop) => stop())
+          .then(
+            () => process.exit(0),
+            (error: unknown) => {
+              logFailure('could not stop cleanly', error);
+              process.exit(1);
+            },
+          );
       });
     }
+    await starting;
   });
 
 try {

@@ -6,6 +6,8 @@ import { openDatabase } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { allowOwners } from './database/owners.ts';
 import { startTimedWork } from './database/timed-work.ts';
+import { startDemo } from './demo/demo.ts';
+import { throwawayFolder } from './demo/folder.ts';
 import { createApp } from './http/app.ts';
 import { listen } from './http/listen.ts';
 import { say } from './log.ts';
@@ -23,10 +25,13 @@ async function start(settings: Settings, onStop: (stop: Stop) => void): Promise<
 
   let { databaseUrl } = settings;
   if (databaseUrl === undefined) {
-    const cluster = await startCluster(settings.data, settings.postgresBin);
+    const throwaway = settings.demo ? await throwawayFolder(settings.data) : undefined;
+    if (throwaway) onStop(throwaway.stop);
+    const folder = throwaway?.path ?? settings.data;
+    const cluster = await startCluster(folder, settings.postgresBin);
     onStop(cluster.stop);
     databaseUrl = cluster.url;
-    say(`Data is kept in ${settings.data}`);
+    say(throwaway ? `Throwaway data is in ${folder}` : `Data is kept in ${folder}`);
   }
 
   const database = await openDatabase(databaseUrl);
@@ -37,6 +42,9 @@ async function start(settings: Settings, onStop: (stop: Stop) => void): Promise<
   // Only someone at this terminal can sign in while codes are printed, so nobody need be named.
   const owners = settings.owners.length === 0 && mailer.delivery === 'terminal' ? ['*'] : settings.owners;
   const [keys, rpcs] = await Promise.all([loadKeys(database), loadRpcs(database), allowOwners(database, owners)]);
+
+  const demo = settings.demo ? await startDemo({ database, rpcs }, http.server) : undefined;
+  if (demo) onStop(demo.stop);
 
   onStop(await startRealtime({ server: http.server, database, keys }));
   onStop(startTimedWork(database));
@@ -52,6 +60,7 @@ async function start(settings: Settings, onStop: (stop: Stop) => void): Promise<
   else if (/\/\/(127\.|localhost|\[::1\])/.test(localUrl)) {
     say('Only this computer can connect. To try a phone on your Wi-Fi: npm start -- --host 0.0.0.0');
   }
+  if (demo) say(demo.welcome(publicUrl));
   say(`Ready at ${localUrl}`);
 }
 

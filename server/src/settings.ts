@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import { type Command, Option } from 'commander';
 import * as v from 'valibot';
@@ -5,6 +6,10 @@ import { emailAddress } from './auth/typed-input.ts';
 import { StartupError } from './startup-error.ts';
 
 const options = [
+  // With no value of its own, a flag would be on for any value of its variable, even 0.
+  new Option('--demo [on]', 'made-up venues on throwaway data, with no real database or provider')
+    .env('VQ_DEMO')
+    .preset('1'),
   new Option('--port <number>', 'port to listen on; 0 picks a free one').env('VQ_PORT').default('8080'),
   new Option('--data <folder>', 'where the database is kept').env('VQ_DATA').default('data'),
   new Option('--host <address>', 'address to listen on; 0.0.0.0 lets phones on your network in')
@@ -64,9 +69,16 @@ const fingerprint = v.pipe(
   ),
 );
 
+const onOrOff = v.pipe(
+  v.optional(v.string(), '0'),
+  v.regex(/^(1|true|yes|on|0|false|no|off)$/i, 'must be 1 or true, or 0 or false'),
+  v.transform((value) => /^(1|true|yes|on)$/i.test(value)),
+);
+
 const portRule = 'must be a number from 0 to 65535';
 
 const settingsSchema = v.object({
+  demo: onOrOff,
   port: v.pipe(v.optional(v.string(), ''), v.digits(portRule), v.transform(Number), v.maxValue(65535, portRule)),
   data: v.pipe(
     v.optional(v.string(), ''),
@@ -114,10 +126,18 @@ export function addSettingOptions(command: Command): Command {
   return options.reduce((withOptions, option) => withOptions.addOption(option), command);
 }
 
+type Given = Record<string, string | undefined>;
+
+/** Names what a demo keeps, so that a setting added later cannot lead it to anything real. */
+function forDemo({ demo, port, host, publicUrl, postgresBin }: Given): Given {
+  return { demo, port, host, publicUrl, postgresBin, data: tmpdir() };
+}
+
 export function parseSettings(given: Record<string, string>): Settings {
   // A variable set to nothing counts as unset.
-  const trimmed = Object.entries(given).map(([name, value]) => [name, value.trim() || undefined]);
-  const result = v.safeParse(checkedSettings, Object.fromEntries(trimmed));
+  const trimmed = Object.fromEntries(Object.entries(given).map(([name, value]) => [name, value.trim() || undefined]));
+  const isDemo = v.safeParse(onOrOff, trimmed.demo).output === true;
+  const result = v.safeParse(checkedSettings, isDemo ? forDemo(trimmed) : trimmed);
   if (result.success) return result.output;
 
   const [issue] = result.issues;
