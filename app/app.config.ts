@@ -20,17 +20,17 @@ const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'The camera reads a venue’s queue code. Nothing is recorded.',
     NSPhotoLibraryUsageDescription: 'Pick a saved picture of a queue code. Only that picture is read.',
+    NSLocationWhenInUseUsageDescription: 'Puts your branch’s pin where you are standing, when you ask.',
   },
   ar: {
     NSCameraUsageDescription: 'تقرأ الكاميرا رمز الطابور في المكان، ولا يُسجَّل شيء.',
     NSPhotoLibraryUsageDescription: 'اختر صورة محفوظة لرمز الطابور. لا تُقرأ سوى الصورة التي تختارها.',
+    NSLocationWhenInUseUsageDescription: 'لوضع دبوس فرعك في مكانك الحالي، حين تطلب ذلك.',
   },
 };
 
 /** The template and the libraries ask for these, for features that this app does not use. */
 const unusedPermissions = [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
   'ACCESS_NOTIFICATION_POLICY',
   'ACCESS_WIFI_STATE',
   'FOREGROUND_SERVICE',
@@ -89,6 +89,11 @@ const config: ExpoConfig = {
       'react-native-notify-kit',
       { android: { icons: [{ name: 'ticket', path: './assets/notification.png', type: 'small' }] } },
     ],
+    [
+      'expo-location',
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+    ],
+    '@react-native-community/datetimepicker',
     '@maplibre/maplibre-react-native',
   ],
 };

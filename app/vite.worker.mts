@@ -4,8 +4,10 @@ import { defineConfig } from 'vite';
 
 const built = `${import.meta.dirname}/../dist/web`;
 
-/** The map and the scanner's decoder are large, and of no use without a network. */
-const assets = readdirSync(`${built}/assets`).filter((name) => !/\.(br|gz|wasm)$|^(maplibre|reader)/.test(name));
+/** The map, the charts and the scanner's decoder are large, and of no use without a network. */
+const assets = readdirSync(`${built}/assets`).filter(
+  (name) => !/\.(br|gz|wasm)$|^(maplibre|reader|reports)/.test(name),
+);
 const digest = (name: string): string =>
   createHash('md5')
     .update(readFileSync(`${built}/${name}`))

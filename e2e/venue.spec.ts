@@ -52,9 +52,12 @@ test('the map draws Radar’s tiles around the pin, and Directions leads there',
   await guest.goto(venueUrl(server, await server.venue(riyadh)));
   await expect(map(guest)).toBeVisible();
 
-  const { data, width, height } = PNG.sync.read(await map(guest).screenshot());
-  const pixels = Array.from({ length: width * height }, (_, at) => data.subarray(at * 4, at * 4 + 3).join());
-  expect(pixels.filter((pixel) => pixel === landColour.join()).length).toBeGreaterThan(pixels.length / 2);
+  // Tiles fade in.
+  await expect(async () => {
+    const { data, width, height } = PNG.sync.read(await map(guest).screenshot());
+    const pixels = Array.from({ length: width * height }, (_, at) => data.subarray(at * 4, at * 4 + 3).join());
+    expect(pixels.filter((pixel) => pixel === landColour.join()).length).toBeGreaterThan(pixels.length / 2);
+  }).toPass({ timeout: 15_000 });
   // The tile that holds those coordinates at zoom 16.
   expect(radar.requests.map(({ url }) => url.pathname)).toContain('/maps/tiles/16/41264/28122');
   expect(radar.requests.filter(({ headers }) => headers.authorization ?? headers.referer)).toEqual([]);

@@ -24,3 +24,30 @@ svg {
     transition: stroke-dashoffset 400ms ease-out;
   }
 }
+
+#printed {
+  display: none;
+}
+
+/* The poster, on one sheet of any size. With no margin, browsers print no address or date on it. */
+@media print {
+  #printed {
+    display: block;
+    page: poster;
+  }
+
+  #printed svg {
+    position: fixed;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+  }
+
+  #printed ~ * {
+    display: none !important;
+  }
+}
+
+@page poster {
+  margin: 0;
+}

@@ -12,11 +12,15 @@ export interface Format {
   duration: (totalMinutes: number) => string;
   /** Of a time that has no zone. */
   weekdayAndTime: (local: string) => string;
+  localDateAndTime: (local: string) => string;
+  /** Of a date such as "2027-02-08". */
+  day: (date: string, withYear?: boolean) => string;
+  number: (value: number, parts?: Intl.NumberFormatOptions) => string;
   /** By this device's time zone. */
   dateAndTime: (moment: string) => string;
   /** A time on the wall, given as "13:30", or as a bare hour. */
   clockTime: (time: string | number) => string;
-  weekday: (weekday: Weekday) => string;
+  weekday: (weekday: Weekday, length?: 'long' | 'short') => string;
   venueName: (venue: VenueName) => string;
 }
 
@@ -26,6 +30,7 @@ export function isolate(name: string): string {
 }
 
 export const weekdays: Weekday[] = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const dayAndMonth = { month: 'short', day: 'numeric' } as const;
 const hourAndMinute = { hour: 'numeric', minute: '2-digit' } as const;
 
 export function venueNameIn(locale: Locale, { name_en, name_ar }: VenueName): string {
@@ -62,11 +67,14 @@ export function useFormat(): Format {
     digits: (value) => inDigitsOf(locale, value),
     duration,
     weekdayAndTime: (local) => written(`${local}Z`, { weekday: 'long', ...hourAndMinute, timeZone: 'UTC' }),
-    dateAndTime: (moment) => written(moment, { year: 'numeric', month: 'short', day: 'numeric', ...hourAndMinute }),
+    dateAndTime: (moment) => written(moment, { year: 'numeric', ...dayAndMonth, ...hourAndMinute }),
+    localDateAndTime: (local) => written(`${local}Z`, { ...dayAndMonth, ...hourAndMinute, timeZone: 'UTC' }),
+    day: (date, withYear) => written(date, { ...dayAndMonth, ...(withYear && { year: 'numeric' }), timeZone: 'UTC' }),
+    number: (value, parts) => inDigitsOf(locale, value.toLocaleString(formatTags[locale], parts)),
     clockTime,
     // 2023 began on a Sunday.
-    weekday: (weekday) =>
-      written(Date.UTC(2023, 0, 1 + weekdays.indexOf(weekday)), { weekday: 'long', timeZone: 'UTC' }),
+    weekday: (weekday, length = 'long') =>
+      written(Date.UTC(2023, 0, 1 + weekdays.indexOf(weekday)), { weekday: length, timeZone: 'UTC' }),
     venueName: (venue) => venueNameIn(locale, venue),
   };
 }

@@ -35,16 +35,23 @@ export const canSound = (): boolean => true;
 export const onSoundChange: (listener: () => void) => () => void = () => () => undefined;
 
 async function chime(): Promise<void> {
-  Vibration.vibrate([0, 200, 100, 200]);
   await setAudioModeAsync({ interruptionMode: 'mixWithOthers' });
   player ??= createAudioPlayer(chimeSound);
   await player.seekTo(0);
   player.play();
 }
 
+/** The console's sound for a new guest. */
+export function ding(): void {
+  chime().catch(() => undefined);
+}
+
 /** A notification with its sound, or where those are off, a chime of the app's own. */
 export async function raiseAlert({ channelName, ...notification }: Alert): Promise<void> {
-  if ((await alertPermission()) !== 'granted') return chime();
+  if ((await alertPermission()) !== 'granted') {
+    Vibration.vibrate([0, 200, 100, 200]);
+    return chime();
+  }
 
   const channel = { id: 'turn', name: channelName, importance: AndroidImportance.HIGH, sound: 'default' };
   await notifee.displayNotification({

@@ -30,8 +30,8 @@ export async function askToAlert(): Promise<void> {
   await Notification.requestPermission();
 }
 
-function chime(context: AudioContext): void {
-  [659, 880, 1319].forEach((frequency, index) => {
+function play(context: AudioContext, ...frequencies: number[]): void {
+  frequencies.forEach((frequency, index) => {
     const start = context.currentTime + index * 0.16;
     const tone = new OscillatorNode(context, { frequency });
     const volume = new GainNode(context, { gain: 0.3 });
@@ -42,10 +42,14 @@ function chime(context: AudioContext): void {
   });
 }
 
+export function ding(): void {
+  if (audio && canSound()) play(audio, 880);
+}
+
 /** A chime, and for a page that is out of sight, a notification too. */
 export async function raiseAlert({ id, title, body }: Alert): Promise<void> {
   if (audio && canSound()) {
-    chime(audio);
+    play(audio, 659, 880, 1319);
     if ('vibrate' in navigator) navigator.vibrate([200, 100, 200]);
   }
   if (document.hidden && (await alertPermission()) === 'granted') {

@@ -16,3 +16,7 @@ export const prefersAppleMaps = Platform.OS === 'ios';
 export function openElsewhere(url: string): void {
   Linking.openURL(url).catch(() => undefined);
 }
+
+/** For browsers, which must reload to fetch a failed script again, and can lose a form by reloading. */
+export const reloadPage: (() => void) | undefined = undefined;
+export const askBeforeUnload: () => () => void = () => () => undefined;

@@ -16,3 +16,12 @@ export const prefersAppleMaps = /iPhone|iPad|Macintosh/.test(navigator.userAgent
 export function openElsewhere(url: string): void {
   open(url, '_blank', 'noopener,noreferrer');
 }
+
+export const reloadPage = (): void => location.reload();
+
+/** Returns the stop. */
+export function askBeforeUnload(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}

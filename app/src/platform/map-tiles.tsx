@@ -8,7 +8,9 @@ export interface MapTilesProps {
   lat: number;
   lng: number;
   zoom: number;
-  /** Both must keep their identity. */
+  label: string;
+  /** These must keep their identity. Without `onMoved`, the map is still. */
+  onMoved?: (middle: { lat: number; lng: number }) => void;
   onDrawn: () => void;
   onFailure: () => void;
 }
@@ -19,8 +21,16 @@ TransformRequestManager.addHeader({
   value: Constants.expoConfig?.android?.package ?? '',
 });
 
-/** A still map that fills its parent. It is large, so it is imported only when wanted. */
-export default function MapTiles({ styleUrl, lat, lng, zoom, onDrawn, onFailure }: MapTilesProps): ReactElement {
+/** A map that fills its parent. It is large, so it is imported only when wanted. */
+export default function MapTiles({
+  styleUrl,
+  lat,
+  lng,
+  zoom,
+  onMoved,
+  onDrawn,
+  onFailure,
+}: MapTilesProps): ReactElement {
   return (
     <Map
       style={StyleSheet.absoluteFill}
@@ -29,6 +39,11 @@ export default function MapTiles({ styleUrl, lat, lng, zoom, onDrawn, onFailure 
       androidView="texture"
       attribution={false}
       logo={false}
+      touchRotate={false}
+      touchPitch={false}
+      onRegionDidChange={({ nativeEvent: { center, userInteraction } }) =>
+        userInteraction && onMoved?.({ lng: center[0], lat: center[1] })
+      }
       onDidFinishLoadingMap={onDrawn}
       onDidFailLoadingMap={onFailure}
     >

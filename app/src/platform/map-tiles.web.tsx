@@ -3,7 +3,16 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { type ReactElement, useEffect, useRef } from 'react';
 import type { MapTilesProps } from './map-tiles';
 
-export default function MapTiles({ styleUrl, lat, lng, zoom, onDrawn, onFailure }: MapTilesProps): ReactElement {
+export default function MapTiles({
+  styleUrl,
+  lat,
+  lng,
+  zoom,
+  label,
+  onMoved,
+  onDrawn,
+  onFailure,
+}: MapTilesProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
@@ -24,10 +33,13 @@ export default function MapTiles({ styleUrl, lat, lng, zoom, onDrawn, onFailure 
         style,
         center: [lng, lat],
         zoom,
-        interactive: false,
+        interactive: Boolean(onMoved),
+        dragRotate: false,
+        locale: { 'Map.Title': label },
         attributionControl: false,
       });
       map.on('load', onDrawn);
+      map.on('moveend', ({ target }) => onMoved?.(target.getCenter().wrap()));
       map.on('error', onFailure);
     }
 
@@ -36,7 +48,7 @@ export default function MapTiles({ styleUrl, lat, lng, zoom, onDrawn, onFailure 
       leaving.abort();
       map?.remove();
     };
-  }, [styleUrl, lat, lng, zoom, onDrawn, onFailure]);
+  }, [styleUrl, lat, lng, zoom, label, onMoved, onDrawn, onFailure]);
 
-  return <div ref={frame} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
+  return <div ref={frame} dir="ltr" style={{ position: 'absolute', inset: 0, touchAction: 'none' }} />;
 }

@@ -16,9 +16,21 @@ export type Routes = {
   Branches: undefined;
   Console: { branchId: string };
   BranchSettings: { branchId: string };
+  Staff: { branchId: string };
+  Reports: { branchId: string };
+  NewBusiness: undefined;
+  NewBranch: { branchId: string };
 };
 
-export const businessRoutes: string[] = ['Branches', 'Console', 'BranchSettings'] satisfies (keyof Routes)[];
+export const businessRoutes: string[] = [
+  'Branches',
+  'Console',
+  'BranchSettings',
+  'Staff',
+  'Reports',
+  'NewBusiness',
+  'NewBranch',
+] satisfies (keyof Routes)[];
 
 /** Messaging apps add a query to a link, and QR generators may write it in capitals. */
 function plainPath(path: string): string {
@@ -45,8 +57,12 @@ export function linking(): LinkingOptions<Routes> {
         Settings: 'settings',
         SignIn: 'sign-in',
         Branches: 'business',
+        NewBusiness: 'business/new',
         Console: 'business/:branchId',
         BranchSettings: 'business/:branchId/settings',
+        Staff: 'business/:branchId/staff',
+        Reports: 'business/:branchId/reports',
+        NewBranch: 'business/:branchId/add-branch',
       },
     },
     getStateFromPath: (path, config) => getStateFromPath(plainPath(path).replace(/^\/?t\/?#/, '/t/'), config),

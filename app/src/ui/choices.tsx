@@ -17,19 +17,26 @@ interface SegmentedProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  /** Ignores taps, and unlike `disabled`, keeps the keyboard's focus. */
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Segmented<Value extends string>(props: SegmentedProps<Value>): ReactElement {
-  const { label, options, value, onChange, disabled, style } = props;
+  const { label, options, value, onChange, disabled, busy, style } = props;
   const { sunken, paper, ...palette } = usePalette();
 
   return (
     <Row
       role="radiogroup"
+      aria-busy={busy}
       aria-label={label}
       wrap
-      style={[{ gap: 0, backgroundColor: sunken, borderRadius: radius.control }, style]}
+      style={[
+        { gap: 0, backgroundColor: sunken, borderRadius: radius.control },
+        busy && { pointerEvents: 'none' },
+        style,
+      ]}
     >
       {options.map(({ tone = 'accent', ...option }) => {
         const isChosen = option.value === value;
@@ -61,17 +68,19 @@ interface CheckboxProps {
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Checkbox({ label, checked, onChange, style }: CheckboxProps): ReactElement {
+export function Checkbox({ label, checked, onChange, disabled, style }: CheckboxProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
       aria-checked={checked}
+      disabled={disabled}
       onPress={() => onChange(!checked)}
-      {...choiceKeys(() => onChange(!checked))}
-      style={({ pressed }) => [target, { gap: space.sm }, pressed && { opacity: pressedOpacity }, style]}
+      {...choiceKeys(() => disabled || onChange(!checked))}
+      style={({ pressed }) => [target, { gap: space.sm }, (pressed || disabled) && { opacity: pressedOpacity }, style]}
     >
       <Icon icon={checked ? SquareCheck : Square} ink={checked ? 'accent' : 'muted'} size={24} />
       <Text variant="label">{label}</Text>

@@ -4,12 +4,15 @@ import { encode } from 'uqr';
 import { Path, Rect, Svg } from '../platform/svg';
 import { codeColours, radius } from './tokens';
 
+/** A code's dark squares as one path, in a square of `size` that includes its margin. */
+export function qrModules(text: string): { size: number; path: string } {
+  const { size, data } = encode(text, { ecc: 'M', border: 4 });
+  const squares = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+  return { size, path: squares.join('') };
+}
+
 export function QrCode({ text, label }: { text: string; label: string }): ReactElement {
-  const { size, modules } = useMemo(() => {
-    const code = encode(text, { ecc: 'M', border: 4 });
-    const squares = code.data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
-    return { size: code.size, modules: squares.join('') };
-  }, [text]);
+  const { size, path } = useMemo(() => qrModules(text), [text]);
 
   return (
     <View
@@ -20,7 +23,7 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
     >
       <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} fill={codeColours.paper} />
-        <Path d={modules} fill={codeColours.ink} />
+        <Path d={path} fill={codeColours.ink} />
       </Svg>
     </View>
   );

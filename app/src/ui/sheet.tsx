@@ -15,16 +15,18 @@ import { useDoubleTapGuard } from './use-double-tap-guard';
 
 interface Props {
   title: string;
+  /** For one whose height changes as someone types, so that its top stays put. */
+  atTop?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A question or a short form over the screen: at the bottom on a phone, in the middle elsewhere. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, atTop, onClose, children }: Props): ReactElement {
   const { t } = useLingui();
   const { top, bottom } = useSafeAreaInsets();
   const pointerEvents = useDoubleTapGuard(title) ? 'none' : 'auto';
-  const justifyContent = useTwoColumns() ? 'center' : 'flex-end';
+  const usualPlace = useTwoColumns() ? 'center' : 'flex-end';
 
   // It would stay on top of the next screen, and that may be a call.
   const isShowing = useContext(IsShowingContext);
@@ -46,7 +48,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
-              justifyContent,
+              justifyContent: atTop ? 'flex-start' : usualPlace,
               padding: space.md,
               paddingTop: top + space.md,
               paddingBottom: bottom + space.md,

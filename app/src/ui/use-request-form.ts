@@ -14,6 +14,8 @@ export interface FieldBinding<Value = string> {
 interface Options<Values> {
   /** The form follows these until something is typed. */
   defaults: Values;
+  /** For a request that makes something. If its reply is lost, an edit must not make a second. */
+  creates?: boolean;
   /** A quick check, which answers with the code that the server would. */
   check?: (values: Values) => string | undefined;
   send: (values: Values, requestId: string) => Promise<unknown>;
@@ -32,7 +34,7 @@ export interface RequestForm<Values> {
 
 /** A form that ends in one request. It checks on submit, keeps what was typed, and is safe to retry. */
 export function useRequestForm<Values extends object>(options: Options<Values>): RequestForm<Values> {
-  const { defaults, check, send, fieldOf, onChange } = options;
+  const { defaults, creates, check, send, fieldOf, onChange } = options;
   const sentence = useRefusalSentence();
   const requestId = useRef<string>(undefined);
 
@@ -56,7 +58,7 @@ export function useRequestForm<Values extends object>(options: Options<Values>):
 
   function change(name: keyof Values, value: unknown): void {
     // Other values make it another request.
-    requestId.current = undefined;
+    if (!creates) requestId.current = undefined;
     form.setFieldValue(name as DeepKeys<Values>, value as DeepValue<Values, DeepKeys<Values>>);
     clearRefusal();
     onChange?.(form.state.values, name);

@@ -29,7 +29,13 @@ export function BranchFields({
       <Field {...field('name_en')} label={t`Branch name in English`} style={{ textAlign: 'left' }} />
       <Field {...field('name_ar')} label={t`Branch name in Arabic`} hint={nameHint} style={{ textAlign: 'right' }} />
       <HoursField {...field('hours')} />
-      <Field {...field('timezone')} label={t`Time zone`} autoCapitalize="none" autoCorrect={false} />
+      <Field
+        {...field('timezone')}
+        label={t`Time zone`}
+        hint={t`A zone or its main city, such as Asia/Riyadh or Cairo.`}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
     </>
   );
 }

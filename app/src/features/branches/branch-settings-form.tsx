@@ -1,45 +1,55 @@
 import { useLingui } from '@lingui/react/macro';
-import { Check } from 'lucide';
 import { type ReactElement, useState } from 'react';
 import type { Branch } from '../../api/contract';
 import { rpc } from '../../api/rpc';
-import { Announcement } from '../../ui/announcement';
-import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/choices';
 import { Field } from '../../ui/field';
-import { RefusalNotice } from '../../ui/notice';
-import { Card } from '../../ui/stack';
+import { Section } from '../../ui/list';
+import { Card, Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useRequestForm } from '../../ui/use-request-form';
+import { type RequestForm, useRequestForm } from '../../ui/use-request-form';
 import { branchFieldOf, BranchFields } from './branch-fields';
-import { UnsavedChanges } from './unsaved-changes';
+import { LocationFields } from './location-fields';
+import { SpecialHoursList } from './special-hours';
 import { useKeepBranch } from './use-branches';
 
 type Count = 'service_minutes' | 'grace_minutes' | 'busy_threshold';
+type Values = Record<Count | 'name_en' | 'name_ar' | 'timezone' | 'lat' | 'lng', string> &
+  Pick<Branch, 'hours' | 'remote_join'>;
 
-export function BranchSettingsForm({ branch }: { branch: Branch }): ReactElement {
-  const { t } = useLingui();
+export interface SettingsForm extends RequestForm<Values> {
+  hasEdits: boolean;
+  isSaved: boolean;
+}
+
+export function useSettingsForm(branch: Branch): SettingsForm {
   const keepBranch = useKeepBranch();
   // Only these are sent, so that a save never undoes what someone else changed.
   const [edits, setEdits] = useState<Record<string, unknown>>({});
   const [hasSaved, setHasSaved] = useState(false);
   const hasEdits = Object.keys(edits).length > 0;
-  const isSaved = hasSaved && !hasEdits;
+
+  const saved: Values = {
+    name_en: branch.name_en ?? '',
+    name_ar: branch.name_ar ?? '',
+    hours: branch.hours,
+    timezone: branch.timezone,
+    service_minutes: String(branch.service_minutes),
+    grace_minutes: String(branch.grace_minutes),
+    busy_threshold: String(branch.busy_threshold),
+    remote_join: branch.remote_join,
+    lat: String(branch.lat ?? ''),
+    lng: String(branch.lng ?? ''),
+  };
 
   const form = useRequestForm({
-    defaults: {
-      name_en: branch.name_en ?? '',
-      name_ar: branch.name_ar ?? '',
-      hours: branch.hours,
-      timezone: branch.timezone,
-      service_minutes: String(branch.service_minutes),
-      grace_minutes: String(branch.grace_minutes),
-      busy_threshold: String(branch.busy_threshold),
-    },
+    defaults: saved,
     fieldOf: {
       ...branchFieldOf,
       invalid_service_minutes: 'service_minutes',
       invalid_grace_minutes: 'grace_minutes',
       invalid_busy_threshold: 'busy_threshold',
+      invalid_location: 'lat',
     },
     onChange: (values, name) => setEdits((earlier) => ({ ...earlier, [name]: values[name] })),
     send: async (_values, request_id) => {
@@ -50,31 +60,53 @@ export function BranchSettingsForm({ branch }: { branch: Branch }): ReactElement
     },
   });
 
-  function countField(name: Count, label: string, hint: string): ReactElement {
-    return <Field {...form.field(name)} isNumber label={label} hint={hint} inputMode="numeric" />;
-  }
+  return {
+    ...form,
+    // A field that is not being edited shows the server's value, tidied, and follows other people's changes.
+    field: (name) => ({ ...form.field(name), ...(!(name in edits) && { value: saved[name] }) }),
+    hasEdits,
+    isSaved: hasSaved && !hasEdits,
+  };
+}
+
+export function SettingsFields({ branch, form: { field } }: { branch: Branch; form: SettingsForm }): ReactElement {
+  const { t } = useLingui();
+  const remote = field('remote_join');
+  const countField = (name: Count, label: string, hint: string): ReactElement => (
+    <Field {...field(name)} isNumber label={label} hint={hint} inputMode="numeric" />
+  );
 
   return (
-    <Card>
-      <Text variant="heading" headingLevel={2}>{t`Settings`}</Text>
-      <BranchFields field={form.field} />
-      {countField(
-        'service_minutes',
-        t`Minutes per guest`,
-        t`Sets the estimated wait until five guests have been served.`,
-      )}
-      {countField('grace_minutes', t`Minutes to arrive`, t`A called guest who takes longer becomes a no-show.`)}
-      {countField('busy_threshold', t`Busy level`, t`With this many waiting, guests see “Busy”.`)}
-      <RefusalNotice code={form.problem} />
-      <Button
-        kind="secondary"
-        icon={isSaved ? Check : undefined}
-        label={isSaved ? t`Saved` : t`Save changes`}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-      <Announcement>{isSaved ? t`Saved` : ''}</Announcement>
-      <UnsavedChanges exist={hasEdits} onSave={form.submit} />
-    </Card>
+    <>
+      <Section title={t`Name and hours`}>
+        <Card>
+          <BranchFields field={field} />
+        </Card>
+      </Section>
+      <SpecialHoursList branch={branch} />
+      <Section title={t`The line`}>
+        <Card>
+          {countField(
+            'service_minutes',
+            t`Minutes per guest`,
+            t`Sets the estimated wait until five guests have been served.`,
+          )}
+          {countField('grace_minutes', t`Minutes to arrive`, t`A called guest who takes longer becomes a no-show.`)}
+          {countField('busy_threshold', t`Busy level`, t`With this many waiting, guests see “Busy”.`)}
+          <Column>
+            <Checkbox label={t`Remote joins`} checked={remote.value} onChange={remote.onChangeText} />
+            <Text
+              variant="caption"
+              ink="muted"
+            >{t`Guests may join from your venue’s page, without scanning the code.`}</Text>
+          </Column>
+        </Card>
+      </Section>
+      <Section title={t`Location`}>
+        <Card>
+          <LocationFields lat={field('lat')} lng={field('lng')} />
+        </Card>
+      </Section>
+    </>
   );
 }

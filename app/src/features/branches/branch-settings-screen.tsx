@@ -1,58 +1,80 @@
 import { useLingui } from '@lingui/react/macro';
-import { ListOrdered } from 'lucide';
+import { Check, ListOrdered } from 'lucide';
 import type { ReactElement } from 'react';
-import { codeOf } from '../../api/refusal';
 import { useConfig } from '../../api/use-config';
+import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
-import { Failed, Loading } from '../../ui/message';
+import { RefusalNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Column } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
-import { BranchSettingsForm } from './branch-settings-form';
-import { DeleteBusiness } from './delete-business';
-import { JoinCodeCard } from './join-code-card';
-import { useBranches } from './use-branches';
+import { PosterCard } from '../poster/poster-card';
+import { Archived, BranchActions } from './branch-actions';
+import { BranchTabs, type PartProps } from './branch-frame';
+import { SettingsFields, useSettingsForm } from './branch-settings-form';
+import { UnsavedChanges } from './unsaved-changes';
 
-interface Props {
-  branchId: string;
+interface Props extends PartProps {
   onConsole: () => void;
   onDeleted: () => void;
 }
 
-/** Staff see the code. Owners have the settings too. */
-export function BranchSettingsScreen({ branchId, onConsole, onDeleted }: Props): ReactElement {
+/** Staff see the poster. Owners have the settings too. */
+export function BranchSettingsScreen({ branch, onPart, onConsole, onDeleted }: Props): ReactElement {
   const { t } = useLingui();
-  const { data: config } = useConfig();
-  const { data: branches, error, refetch, isFetching } = useBranches();
-  const branch = branches?.find(({ id }) => id === branchId);
-  const sideBySide = useTwoColumns() && branch?.role === 'owner';
+  const publicUrl = useConfig().data?.publicUrl;
+  const form = useSettingsForm(branch);
+  const isOwner = branch.role === 'owner';
+  const sideBySide = useTwoColumns() && isOwner;
+  const { hasEdits, isSaved } = form;
 
-  if (!branch || !config) {
-    return (
-      <Screen>
-        {isFetching ? (
-          <Loading />
-        ) : (
-          <Failed code={error ? codeOf(error) : 'not_allowed'} onRetry={() => void refetch()} />
+  const footer = (
+    <>
+      <RefusalNotice code={form.problem} />
+      <Row wrap>
+        {!branch.archived && (
+          <Button
+            kind="secondary"
+            icon={hasEdits || isSaved ? undefined : ListOrdered}
+            label={t`Open the console`}
+            onPress={onConsole}
+            style={{ flexGrow: 1 }}
+          />
         )}
-      </Screen>
-    );
-  }
+        {(hasEdits || isSaved) && (
+          <Button
+            kind={isSaved ? 'quiet' : 'primary'}
+            icon={isSaved ? Check : undefined}
+            label={isSaved ? t`Saved` : t`Save changes`}
+            busy={form.busy}
+            onPress={() => hasEdits && form.submit()}
+            style={{ flexGrow: 1 }}
+          />
+        )}
+      </Row>
+    </>
+  );
+
   return (
-    <Screen
-      title={t`Branch settings`}
-      wide={sideBySide}
-      footer={<Button large icon={ListOrdered} label={t`Open the console`} onPress={onConsole} />}
-    >
-      <Column gap="lg" style={sideBySide && { flexDirection: 'row', alignItems: 'flex-start' }}>
+    <Screen title={t`Branch settings`} wide={sideBySide} footer={footer}>
+      {isOwner && <BranchTabs part="BranchSettings" onPart={onPart} />}
+      <Column gap="xl" style={sideBySide && { flexDirection: 'row', alignItems: 'flex-start' }}>
         <Column gap="lg" fill={sideBySide}>
-          <JoinCodeCard branch={branch} publicUrl={config.publicUrl} />
+          {branch.archived ? (
+            <Archived branch={branch} />
+          ) : (
+            publicUrl && <PosterCard branch={branch} publicUrl={publicUrl} />
+          )}
         </Column>
-        <Column gap="xxl" fill={sideBySide}>
-          {branch.role === 'owner' && <BranchSettingsForm branch={branch} />}
-          {branch.owns_business && <DeleteBusiness branch={branch} onDeleted={onDeleted} />}
-        </Column>
+        {isOwner && (
+          <Column gap="xl" fill={sideBySide}>
+            <SettingsFields branch={branch} form={form} />
+            <BranchActions branch={branch} onDeleted={onDeleted} />
+          </Column>
+        )}
       </Column>
+      <Announcement>{isSaved ? t`Saved` : ''}</Announcement>
+      <UnsavedChanges exist={hasEdits} onSave={form.submit} />
     </Screen>
   );
 }

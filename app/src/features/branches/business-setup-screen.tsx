@@ -18,6 +18,7 @@ export function BusinessSetupScreen({ onCreated }: { onCreated: (branchId: strin
   const keepBranch = useKeepBranch();
 
   const form = useRequestForm({
+    creates: true,
     defaults: {
       name: '',
       name_en: '',
@@ -56,6 +57,10 @@ export function BusinessSetupScreen({ onCreated }: { onCreated: (branchId: strin
         <Text variant="heading" headingLevel={2}>{t`First branch`}</Text>
         <BranchFields field={form.field} nameHint={t`Leave both empty to use the business’s name.`} />
       </Card>
+      <Text
+        variant="caption"
+        ink="muted"
+      >{t`Invited to work somewhere? Sign in with the address that was invited.`}</Text>
       <SignedInAs />
     </Screen>
   );

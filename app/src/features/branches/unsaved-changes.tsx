@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { askBeforeUnload } from '../../platform/device';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 
@@ -10,6 +11,7 @@ export function UnsavedChanges({ exist, onSave }: { exist: boolean; onSave: () =
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(exist, ({ data }) => setLeaving(data.action));
+  useEffect(() => (exist ? askBeforeUnload() : undefined), [exist]);
   if (!leaving) return null;
 
   function save(): void {

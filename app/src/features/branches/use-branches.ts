@@ -2,7 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAccount } from '../../api/account-context';
-import type { Branch } from '../../api/contract';
+import { listen } from '../../api/channels';
+import type { Branch, Broadcast } from '../../api/contract';
 import { rpc } from '../../api/rpc';
 
 function useBranchesKey(): string[] {
@@ -34,4 +35,28 @@ export function useKeepBranch(): (branch: Branch) => void {
         : [...branches, branch],
     );
   };
+}
+
+/** Puts a branch's status and length into the list as they change, while this screen is showing. */
+export function useLiveStatus({ id }: Branch): void {
+  const queries = useQueryClient();
+  const accountId = useAccount().id;
+
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = ['branches', accountId];
+      return listen(`venue:${id}`, {
+        onMessage(message) {
+          const { venue } = message as Broadcast<'venue'>;
+          queries.setQueryData<Branch[]>(queryKey, (branches) =>
+            branches?.map((branch) =>
+              branch.id === id && branch.version < venue.version ? { ...branch, ...venue } : branch,
+            ),
+          );
+        },
+        // What changed while nothing was listening.
+        onLiveChange: () => void queries.refetchQueries({ queryKey }, { cancelRefetch: false }),
+      });
+    }, [id, accountId, queries]),
+  );
 }

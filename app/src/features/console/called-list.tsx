@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Timer, UserCheck } from 'lucide';
+import { Megaphone, SkipForward, Timer, UserCheck } from 'lucide';
 import type { ReactElement } from 'react';
 import type { ListedTicket } from '../../api/contract';
 import { Badge } from '../../ui/badge';
@@ -8,8 +8,8 @@ import { space } from '../../ui/tokens';
 import { useGraceCountdown } from '../../ui/use-clock';
 import { CommandButton } from './command-button';
 import { calledCardHeight, EmptyList, ListHeading } from './list-parts';
-import { MoreActions } from './more-actions';
 import type { Queue } from './read-queue';
+import { RemoveButton } from './ticket-buttons';
 import { TicketSummary } from './ticket-summary';
 
 const grow = { flexGrow: 1 };
@@ -36,13 +36,16 @@ function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
       style={{ padding: space.md, minHeight: calledCardHeight, justifyContent: 'space-between' }}
     >
       <TicketSummary ticket={ticket}>
-        {hasArrived ? <Badge tone="accent" icon={UserCheck}>{t`Here`}</Badge> : <GraceTimer ticket={ticket} />}
-        <MoreActions ticket={ticket} />
+        {hasArrived ? (
+          <Badge tone="accent" icon={UserCheck}>{t`Here`}</Badge>
+        ) : (
+          ticket.grace_deadline && <GraceTimer ticket={ticket} />
+        )}
+        <RemoveButton ticket={ticket} />
       </TicketSummary>
       <Row wrap>
         <CommandButton
           kind="secondary"
-
           label={t`Served`}
           command={{ name: 'close_ticket', args: { ...args, outcome: 'served' } }}
           style={grow}
@@ -60,6 +63,23 @@ function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
           label={t`No-show`}
           disabled={hasArrived}
           command={{ name: 'close_ticket', args: { ...args, outcome: 'no_show' } }}
+          style={grow}
+        />
+      </Row>
+      <Row wrap style={{ gap: 0, marginTop: -space.sm, marginBottom: -space.sm }}>
+        <CommandButton
+          kind="quiet"
+          icon={Megaphone}
+          label={t`Call again`}
+          command={{ name: 'call_again', args }}
+          style={grow}
+        />
+        <CommandButton
+          kind="quiet"
+          icon={SkipForward}
+          label={t`Skip`}
+          spokenLabel={t`Skip: three places back`}
+          command={{ name: 'skip_ticket', args }}
           style={grow}
         />
       </Row>

@@ -8,10 +8,14 @@ type CommandName =
   | 'skip_ticket'
   | 'close_ticket'
   | 'bring_back'
-  | 'set_queue_state';
+  | 'set_queue_state'
+  | 'update_branch';
 
 /** One tap's worth of work. */
-export type Command = { [Name in CommandName]: { name: Name; args: RpcArgs<Name> } }[CommandName];
+export type Command = { [Name in CommandName]: { name: Name; args: RpcArgs<Name> } }[CommandName] & {
+  /** For Call next: who was first in line at the tap. */
+  nextInLine?: string;
+};
 
 export function ticketOf({ args }: Command): string | undefined {
   return 'ticket_id' in args ? args.ticket_id : undefined;
@@ -23,7 +27,7 @@ export function subjectOf(command: Command): string {
 }
 
 export function commandOn(subject: string, underWay: Command[]): Command | undefined {
-  return underWay.find((command) => subjectOf(command) === subject);
+  return underWay.find((command) => subjectOf(command) === subject || command.nextInLine === subject);
 }
 
 export function isSameCommand(one: Command, other: Command): boolean {

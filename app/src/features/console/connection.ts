@@ -1,6 +1,7 @@
 import { fromCallback } from 'xstate';
+import type { Ticket } from '../../api/contract';
 import { channel, keepFresh } from '../../api/keep-fresh';
-import { codeOf } from '../../api/refusal';
+import { codeOf, Refusal } from '../../api/refusal';
 import { rpc } from '../../api/rpc';
 import { doubleTapMs } from '../../ui/use-double-tap-guard';
 import type { Command } from './commands';
@@ -9,8 +10,8 @@ import { type Queue, readQueue } from './read-queue';
 export type ConsoleNews =
   | { type: 'read'; queue: Queue }
   | { type: 'readFailed'; code: string }
-  | { type: 'called'; ticketId: string }
-  | { type: 'commandFailed'; command: Command; code: string; nextInLine: string | undefined }
+  | { type: 'handled'; ticket: Ticket }
+  | { type: 'commandFailed'; command: Command; code: string }
   | { type: 'commandSettled'; command: Command };
 
 type Request = { type: 'refresh' } | { type: 'run'; command: Command };
@@ -28,16 +29,16 @@ export const connection = fromCallback<Request, { branchId: string }>(({ input: 
   });
 
   async function run(command: Command): Promise<void> {
-    const nextInLine = queue?.waiting[0]?.id;
     // A reply can come back between the two halves of a double tap.
     const pause = new Promise((resolve) => setTimeout(resolve, doubleTapMs));
     try {
       const reply = await rpc(command.name, command.args);
-      if (reply && 'state' in reply && reply.state === 'called') report({ type: 'called', ticketId: reply.id });
+      if (!reply) throw new Refusal('nobody_left');
+      if ('state' in reply) report({ type: 'handled', ticket: reply });
       // Its buttons stay held until the list shows what it did.
-      if (!reply || !queue || reply.version > queue.version) await refresh();
+      if (!queue || reply.version > queue.version) await refresh();
     } catch (error) {
-      report({ type: 'commandFailed', command, code: codeOf(error), nextInLine });
+      report({ type: 'commandFailed', command, code: codeOf(error) });
       void refresh();
     }
     await pause;

@@ -1,30 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import { Megaphone, UserPlus } from 'lucide';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { CommandButton, ConsoleActor } from './command-button';
-import { LastCalled, Trouble } from './console-notices';
+import { LastHandled, Trouble } from './console-notices';
+import { OpenSheetContext } from './open-sheet';
 import type { Queue } from './read-queue';
-import { WalkInSheet } from './walk-in-sheet';
 
 const height = 72;
 
 /** Notices grow upwards from it, so Call next never moves. */
-export function ConsoleFooter({ queue }: { queue: Queue }): ReactElement {
+export function ConsoleFooter({ queue, isCovered }: { queue: Queue; isCovered: boolean }): ReactElement {
   const { t } = useLingui();
-  const actor = ConsoleActor.useActorRef();
   const isLive = ConsoleActor.useSelector((state) => state.matches('live'));
-  const [isAdding, setAdding] = useState(false);
-  const wasJustUncovered = useDoubleTapGuard(isAdding);
+  const openSheet = useContext(OpenSheetContext);
+  const wasJustUncovered = useDoubleTapGuard(isCovered);
   const branchId = queue.branch.id;
 
   return (
     <>
       <Trouble queue={queue} />
-      <LastCalled queue={queue} />
+      <LastHandled queue={queue} />
       <Row>
         <CommandButton
           large
@@ -41,17 +40,10 @@ export function ConsoleFooter({ queue }: { queue: Queue }): ReactElement {
           iconOnly={!useTwoColumns()}
           label={t`Add walk-in`}
           disabled={!isLive}
-          onPress={() => setAdding(true)}
+          onPress={() => openSheet('walkIn')}
           style={{ minWidth: height, minHeight: height, paddingHorizontal: 24 }}
         />
       </Row>
-      {isAdding && (
-        <WalkInSheet
-          branchId={branchId}
-          onAdded={() => actor.send({ type: 'refresh' })}
-          onClose={() => setAdding(false)}
-        />
-      )}
     </>
   );
 }

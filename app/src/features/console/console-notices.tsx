@@ -1,12 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { CircleAlert, RotateCw, WifiOff, X } from 'lucide';
-import type { ReactNode } from 'react';
+import { CircleAlert, RotateCw, Undo2, WifiOff, X } from 'lucide';
+import { type ReactNode, useEffect, useState } from 'react';
+import type { Ticket } from '../../api/contract';
 import { isConnectionProblem } from '../../api/refusal';
 import { useRefusalSentence } from '../../i18n/refusals';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { CommandButton, ConsoleActor } from './command-button';
 import { ticketOf } from './commands';
 import type { Queue } from './read-queue';
@@ -41,17 +43,49 @@ export function Trouble({ queue }: { queue: Queue }): ReactNode {
   );
 }
 
-/** Who to call out for. Their card may be off the screen, or one among several clerks'. */
-export function LastCalled({ queue }: { queue: Queue }): ReactNode {
+const undoOfferMs = 15_000;
+
+/** Who to call out for, since their card may be off the screen. After an ending, the way to take it back. */
+export function LastHandled({ queue }: { queue: Queue }): ReactNode {
   const { t } = useLingui();
   const labelOf = useTicketLabel();
-  const lastCalledId = ConsoleActor.useSelector(({ context }) => context.lastCalledId);
-  const ticket = queue.called.find(({ id }) => id === lastCalledId);
-  const guest = ticket && labelOf(ticket);
+  const ticket = ConsoleActor.useSelector(({ context }) => context.lastHandled);
+  const [lapsed, setLapsed] = useState<Ticket>();
+  useEffect(() => {
+    const timer = setTimeout(() => setLapsed(ticket), undoOfferMs);
+    return () => clearTimeout(timer);
+  }, [ticket]);
+
+  const guest = ticket ? labelOf(ticket) : '';
+  const endings: Partial<Record<Ticket['state'], string>> = {
+    served: t`Served: ${guest}`,
+    no_show: t`No-show: ${guest}`,
+    removed: t`Removed: ${guest}`,
+  };
+  const ending = ticket && ticket !== lapsed && endings[ticket.state];
+  const words = ending || (queue.called.some(({ id }) => id === ticket?.id) && t`You called: ${guest}`);
+  useAnnouncement(words);
 
   return (
-    <Text role="status" variant="label" ink="accent" centred numberOfLines={1}>
-      {guest && t`You called: ${guest}`}
-    </Text>
+    <Row>
+      <Text
+        role="status"
+        variant="label"
+        ink={ending ? 'muted' : 'accent'}
+        centred={!ending}
+        numberOfLines={1}
+        style={{ flex: 1 }}
+      >
+        {words}
+      </Text>
+      {ending && (
+        <CommandButton
+          kind="quiet"
+          icon={Undo2}
+          label={t`Undo`}
+          command={{ name: 'bring_back', args: { ticket_id: ticket.id } }}
+        />
+      )}
+    </Row>
   );
 }

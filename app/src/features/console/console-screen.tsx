@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { QrCode } from 'lucide';
-import type { ReactElement } from 'react';
+import { ChartColumn, QrCode } from 'lucide';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
@@ -8,28 +8,25 @@ import { Failed, Loading } from '../../ui/message';
 import { Screen } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
+import { useArrivalSound } from './arrival-sound';
 import { CalledList } from './called-list';
 import { ConsoleActor } from './command-button';
 import { ConsoleFooter } from './console-footer';
+import { ConsoleSheets } from './console-sheets';
 import { MissedStrip } from './missed-strip';
-import { QueueStateControl } from './queue-state-control';
+import { type ConsoleSheet, OpenSheetContext } from './open-sheet';
+import { QueueControls } from './queue-controls';
+import type { Queue } from './read-queue';
+import { ShortcutsKey, useConsoleShortcuts } from './shortcuts';
 import { WaitingList } from './waiting-list';
 
-function Console({ onSettings }: { onSettings: () => void }): ReactElement {
-  const { t } = useLingui();
-  const { venueName } = useFormat();
-  const twoColumns = useTwoColumns();
-  const actor = ConsoleActor.useActorRef();
-  const queue = ConsoleActor.useSelector(({ context }) => context.queue);
-  const problem = ConsoleActor.useSelector(({ context }) => context.problem);
+interface Ways {
+  onSettings: () => void;
+  onReports: () => void;
+}
 
-  if (!queue)
-    return (
-      <Screen>
-        {problem ? <Failed code={problem} onRetry={() => actor.send({ type: 'refresh' })} /> : <Loading />}
-      </Screen>
-    );
-
+function Lists({ queue }: { queue: Queue }): ReactElement {
+  const controls = <QueueControls branch={queue.branch} />;
   const atTheCounter = (
     <Column gap="lg">
       <CalledList queue={queue} />
@@ -37,33 +34,80 @@ function Console({ onSettings }: { onSettings: () => void }): ReactElement {
     </Column>
   );
 
+  if (!useTwoColumns())
+    return (
+      <WaitingList
+        queue={queue}
+        above={
+          <Column>
+            {controls}
+            {atTheCounter}
+          </Column>
+        }
+      />
+    );
   return (
-    <Screen
-      wide
-      fixed
-      title={venueName(queue.branch)}
-      actions={
-        <Button kind="quiet" iconOnly={!twoColumns} icon={QrCode} label={t`Code and settings`} onPress={onSettings} />
-      }
-      footer={<ConsoleFooter queue={queue} />}
-    >
-      <QueueStateControl branch={queue.branch} />
-      {twoColumns ? (
-        <Row fill gap="xl" style={{ alignItems: 'stretch' }}>
-          <WaitingList queue={queue} />
-          <ScrollView style={{ flex: 1 }}>{atTheCounter}</ScrollView>
-        </Row>
-      ) : (
-        <WaitingList queue={queue} above={atTheCounter} />
-      )}
-    </Screen>
+    <>
+      {controls}
+      <Row fill gap="xl" style={{ alignItems: 'stretch' }}>
+        <WaitingList queue={queue} />
+        <Column fill gap="sm">
+          <ScrollView>{atTheCounter}</ScrollView>
+          <ShortcutsKey />
+        </Column>
+      </Row>
+    </>
   );
 }
 
-export function ConsoleScreen({ branchId, onSettings }: { branchId: string; onSettings: () => void }): ReactElement {
+function Console({ queue, onSettings, onReports }: Ways & { queue: Queue }): ReactElement {
+  const { t } = useLingui();
+  const { venueName } = useFormat();
+  const twoColumns = useTwoColumns();
+  const [sheet, setSheet] = useState<ConsoleSheet>();
+  useArrivalSound(queue);
+  useConsoleShortcuts(queue, setSheet);
+
+  const actions = (
+    <>
+      {twoColumns && queue.branch.role === 'owner' && (
+        <Button kind="quiet" icon={ChartColumn} label={t`Reports`} onPress={onReports} />
+      )}
+      <Button kind="quiet" iconOnly={!twoColumns} icon={QrCode} label={t`Code and settings`} onPress={onSettings} />
+    </>
+  );
+
+  return (
+    <OpenSheetContext.Provider value={setSheet}>
+      <Screen
+        wide
+        fixed
+        title={venueName(queue.branch)}
+        actions={actions}
+        footer={<ConsoleFooter queue={queue} isCovered={sheet !== undefined} />}
+      >
+        <Lists queue={queue} />
+        <ConsoleSheets sheet={sheet} branchId={queue.branch.id} onClose={() => setSheet(undefined)} />
+      </Screen>
+    </OpenSheetContext.Provider>
+  );
+}
+
+function OnceRead(ways: Ways): ReactElement {
+  const actor = ConsoleActor.useActorRef();
+  const queue = ConsoleActor.useSelector(({ context }) => context.queue);
+  const problem = ConsoleActor.useSelector(({ context }) => context.problem);
+
+  if (queue) return <Console queue={queue} {...ways} />;
+  return (
+    <Screen>{problem ? <Failed code={problem} onRetry={() => actor.send({ type: 'refresh' })} /> : <Loading />}</Screen>
+  );
+}
+
+export function ConsoleScreen({ branchId, ...ways }: Ways & { branchId: string }): ReactElement {
   return (
     <ConsoleActor.Provider options={{ input: { branchId } }}>
-      <Console onSettings={onSettings} />
+      <OnceRead {...ways} />
     </ConsoleActor.Provider>
   );
 }

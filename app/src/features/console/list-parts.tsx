@@ -6,7 +6,7 @@ import { usePalette } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 
 /** The height of one plain called card, so that calling or serving one guest moves nothing beneath it. */
-export const calledCardHeight = 138;
+export const calledCardHeight = 182;
 
 export function ListHeading({ count, children }: { count: number; children: string }): ReactElement {
   const { digits } = useFormat();

@@ -1,17 +1,20 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Footprints } from 'lucide';
-import type { ReactElement, ReactNode } from 'react';
+import { Footprints, Pencil } from 'lucide';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { Pressable } from 'react-native';
 import type { ListedTicket } from '../../api/contract';
 import { isolate, useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
-import { minTarget, radius, space } from '../../ui/tokens';
+import { minTarget, pressedOpacity, radius, space } from '../../ui/tokens';
+import { OpenSheetContext } from './open-sheet';
 
 /** Such as "Number 12, Sam". */
-export function useTicketLabel(): (ticket: ListedTicket) => string {
+export function useTicketLabel(): (ticket: Pick<ListedTicket, 'number' | 'display_name'>) => string {
   const { t } = useLingui();
   const { digits } = useFormat();
   return (ticket) => {
@@ -23,13 +26,16 @@ export function useTicketLabel(): (ticket: ListedTicket) => string {
 interface Props {
   ticket: ListedTicket;
   detail?: string;
+  /** The detail is a warning. */
+  isLate?: boolean;
   /** Goes at the end of the row. */
   children?: ReactNode;
 }
 
-export function TicketSummary({ ticket, detail, children }: Props): ReactElement {
+export function TicketSummary({ ticket, detail, isLate, children }: Props): ReactElement {
   const { t } = useLingui();
   const { accent, sunken } = usePalette();
+  const openSheet = useContext(OpenSheetContext);
   const isCalled = ticket.state === 'called';
   const partySize = ticket.party_size;
   const party = t`${plural(partySize, { one: '# person', other: '# people' })}`;
@@ -44,12 +50,27 @@ export function TicketSummary({ ticket, detail, children }: Props): ReactElement
             {useFormat().digits(ticket.number)}
           </Text>
         </Column>
-        <Column fill style={{ alignItems: 'flex-start', paddingStart: space.xs }}>
-          <Text variant="label">{ticket.display_name ?? t`Walk-in`}</Text>
-          <Text variant="caption" ink="muted">
+        <Pressable
+          role="button"
+          disabled={ticket.closed_at !== null}
+          onPress={() => openSheet(ticket)}
+          style={({ pressed }) => [
+            { flex: 1, minHeight: minTarget, justifyContent: 'center', paddingStart: space.xs },
+            pressed && { opacity: pressedOpacity },
+          ]}
+        >
+          <Row gap="xs">
+            <Text variant="label">{ticket.display_name ?? t`Walk-in`}</Text>
+            {!ticket.closed_at && (
+              <Column accessible role="img" aria-label={t`Correct`}>
+                <Icon icon={Pencil} ink="muted" size={13} />
+              </Column>
+            )}
+          </Row>
+          <Text variant="caption" ink={isLate ? 'warning' : 'muted'}>
             {detail ? t`${party}, ${detail}` : party}
           </Text>
-        </Column>
+        </Pressable>
         {children}
       </Row>
       {(isOnTheWay || ticket.note) && (

@@ -8,28 +8,27 @@ import { Card, Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useMinutesSince } from '../../ui/use-clock';
-import { CommandButton } from './command-button';
 import { EmptyList, ListHeading } from './list-parts';
-import { MoreActions } from './more-actions';
 import type { Queue } from './read-queue';
-import { TicketSummary, useTicketLabel } from './ticket-summary';
+import { CallButton, RemoveButton } from './ticket-buttons';
+import { TicketSummary } from './ticket-summary';
 
 const WaitingRow = memo(function WaitingRow({ ticket }: { ticket: ListedTicket }): ReactElement {
   const { t } = useLingui();
   const minutes = useMinutesSince(Date.parse(ticket.joined_at));
-  const waited = useFormat().duration(minutes);
-  const guest = useTicketLabel()(ticket);
+  const { digits } = useFormat();
+  const [waited, quoted] = [digits(minutes), digits(ticket.quoted_minutes)];
+  const isLate = minutes > ticket.quoted_minutes;
 
   return (
     <Card testID="waiting-ticket" style={{ padding: space.md, marginTop: space.sm }}>
-      <TicketSummary ticket={ticket} detail={minutes === 0 ? t`just joined` : t`waited ${waited}`}>
-        <CommandButton
-          kind="secondary"
-          label={t`Call`}
-          spokenLabel={t`Call ${guest}`}
-          command={{ name: 'call_ticket', args: { ticket_id: ticket.id } }}
-        />
-        <MoreActions ticket={ticket} />
+      <TicketSummary
+        ticket={ticket}
+        isLate={isLate}
+        detail={isLate ? t`${waited} min, over the ${quoted} quoted` : t`${waited} of ${quoted} min`}
+      >
+        <CallButton ticket={ticket} />
+        <RemoveButton ticket={ticket} />
       </TicketSummary>
     </Card>
   );

@@ -10,27 +10,29 @@ import { checkPartySize, PartySizeField } from '../../ui/party-size-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useRequestForm } from '../../ui/use-request-form';
+import { ConsoleActor } from './command-button';
 
 interface Props {
   branchId: string;
-  onAdded: () => void;
   onClose: () => void;
 }
 
 /** Ends on the number and the wait, for staff to tell a guest who has no phone to show them. */
-export function WalkInSheet({ branchId, onAdded, onClose }: Props): ReactElement {
+export function WalkInSheet({ branchId, onClose }: Props): ReactElement {
   const { t } = useLingui();
   const { locale, digits, duration } = useFormat();
+  const actor = ConsoleActor.useActorRef();
   const [added, setAdded] = useState<Ticket>();
 
   const form = useRequestForm({
-    defaults: { display_name: '', party_size: '1' },
+    creates: true,
+    defaults: { display_name: '', party_size: '1', note: '' },
     check: ({ party_size }) => checkPartySize(party_size),
-    fieldOf: { name_too_long: 'display_name', invalid_party_size: 'party_size' },
+    fieldOf: { name_too_long: 'display_name', invalid_party_size: 'party_size', note_too_long: 'note' },
     send: (values, request_id) =>
       rpc('add_walk_in', { ...values, branch_id: branchId, locale, request_id })
         .then(setAdded)
-        .then(onAdded),
+        .then(() => actor.send({ type: 'refresh' })),
   });
 
   if (added) {
@@ -50,6 +52,7 @@ export function WalkInSheet({ branchId, onAdded, onClose }: Props): ReactElement
     <Sheet title={t`Add walk-in`} onClose={() => form.busy || onClose()}>
       <Field {...form.field('display_name')} label={t`Name (optional)`} autoComplete="off" autoCapitalize="words" />
       <PartySizeField {...form.field('party_size')} />
+      <Field {...form.field('note')} label={t`Note (optional)`} autoComplete="off" />
       <RefusalNotice code={form.problem} />
       <Button large label={t`Add to the line`} busy={form.busy} onPress={form.submit} />
     </Sheet>

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { signIn } from '../../api/account';
 import { sendCode } from '../../api/auth';
 import { codeOf } from '../../api/refusal';
-import { inDigitsOf } from '../../i18n/digits';
+import { plainText } from '../../i18n/digits';
 import { isolate } from '../../i18n/use-format';
 import { cached } from '../../platform/cache';
 import { Button } from '../../ui/button';
@@ -21,17 +21,6 @@ const codeLifetimeMs = 15 * 60_000;
 /** A phone may reload the page while its owner is away reading the mail. */
 const awaitedCode = cached<{ email: string; askedAt: number }>('awaited-code');
 
-/** Supabase takes addresses and codes only in their plain form. */
-function plain(typed: string): string {
-  return inDigitsOf(
-    'en',
-    typed
-      .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-      .trim()
-      .toLowerCase(),
-  );
-}
-
 function EmailStep({
   initial,
   onSent,
@@ -42,15 +31,15 @@ function EmailStep({
   const { t } = useLingui();
   const form = useRequestForm({
     defaults: { email: initial },
-    check: ({ email }) => (/^\S+@\S+\.\S+$/.test(plain(email)) ? undefined : 'invalid_email'),
+    check: ({ email }) => (/^\S+@\S+\.\S+$/.test(plainText(email)) ? undefined : 'invalid_email'),
     fieldOf: { invalid_email: 'email', email_address_invalid: 'email' },
     send: ({ email }) =>
-      sendCode(plain(email)).then(
-        () => onSent(plain(email)),
+      sendCode(plainText(email)).then(
+        () => onSent(plainText(email)),
         (error: unknown) => {
           // The code that went a moment ago still works, so they need somewhere to type it.
           if (codeOf(error) !== 'over_email_send_rate_limit') throw error;
-          onSent(plain(email), codeOf(error));
+          onSent(plainText(email), codeOf(error));
         },
       ),
   });
@@ -87,7 +76,7 @@ function CodeStep({ email, sendRefusal, codesArePrinted, onChangeEmail }: CodeSt
     defaults: { code: '' },
     check: ({ code }) => (code.trim() ? undefined : 'code_required'),
     fieldOf: { code_required: 'code', otp_expired: 'code', validation_failed: 'code' },
-    send: ({ code }) => signIn(email, plain(code).replace(/[\s-]/g, '')).then(() => awaitedCode.set(undefined)),
+    send: ({ code }) => signIn(email, plainText(code).replace(/[\s-]/g, '')).then(() => awaitedCode.set(undefined)),
   });
 
   function sendAgain(): void {

@@ -1,52 +1,73 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import type { Venue, Weekday } from '../../api/contract';
+import type { Trends, Venue } from '../../api/contract';
 import { isolate, useFormat, weekdays } from '../../i18n/use-format';
-import { Section } from '../../ui/list';
+import { isAllDay, useHoursWords } from '../../i18n/use-hours-words';
+import { Rule, Section } from '../../ui/list';
 import { Card, Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 
-const isAllDay = (times: string[] = []): boolean => String(times) === '00:00,00:00';
+interface LineProps {
+  days: string;
+  detail?: string | null;
+  times: string[] | undefined;
+  ink?: 'accent' | 'warning';
+}
 
-export function OpeningHours({ venue: { hours, timezone }, today }: { venue: Venue; today?: Weekday }): ReactElement {
+function HoursLine({ days, detail, times, ink }: LineProps): ReactElement {
+  const look = ink && ({ variant: 'label', ink } as const);
+  return (
+    <Row accessible wrap style={{ justifyContent: 'space-between', alignItems: 'flex-start' }}>
+      <Column style={{ flexShrink: 1 }}>
+        <Text {...look}>{days}</Text>
+        {detail && (
+          <Text variant="caption" ink="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      <Column style={{ alignItems: 'flex-end' }}>
+        {useHoursWords()
+          .periods(times)
+          .map((period) => (
+            <Text key={period} {...look}>
+              {period}
+            </Text>
+          ))}
+      </Column>
+    </Row>
+  );
+}
+
+export function OpeningHours({ venue: { hours, timezone }, trends }: { venue: Venue; trends?: Trends }): ReactElement {
   const { t } = useLingui();
-  const { clockTime, weekday } = useFormat();
+  const { weekday } = useFormat();
+  const { dates } = useHoursWords();
   const zone = isolate(timezone.replaceAll('_', ' '));
-
-  function periods(times: string[] = []): string[] {
-    if (times.length === 0) return [t`Closed`];
-    if (isAllDay(times)) return [t`Open 24 hours`];
-    return times.flatMap((opens, at) => (at % 2 ? [] : `${clockTime(opens)} – ${clockTime(times[at + 1] ?? '')}`));
-  }
+  const special = trends?.special_hours ?? [];
+  const isAlwaysOpen = weekdays.every((day) => isAllDay(hours[day]));
+  const showsTimes = !isAlwaysOpen || special.length > 0;
+  // Special hours may have replaced today's.
+  const today = special.length === 0 && trends?.weekday;
 
   return (
     <Section title={t`Opening hours`}>
-      {weekdays.every((day) => isAllDay(hours[day])) ? (
-        <Card>
+      <Card gap="sm">
+        {special.map((entry, index) => (
+          <HoursLine key={index} days={dates(entry)} detail={entry.name} times={entry.times} ink="warning" />
+        ))}
+        {special.length > 0 && <Rule />}
+        {isAlwaysOpen ? (
           <Text>{t`Open 24 hours, every day`}</Text>
-        </Card>
-      ) : (
-        <Card gap="sm">
-          {weekdays.map((day) => {
-            const look = day === today ? ({ variant: 'label', ink: 'accent' } as const) : {};
-            return (
-              <Row key={day} accessible wrap style={{ justifyContent: 'space-between', alignItems: 'flex-start' }}>
-                <Text {...look}>{weekday(day)}</Text>
-                <Column style={{ alignItems: 'flex-end' }}>
-                  {periods(hours[day]).map((period) => (
-                    <Text key={period} {...look}>
-                      {period}
-                    </Text>
-                  ))}
-                </Column>
-              </Row>
-            );
-          })}
-          {Intl.DateTimeFormat().resolvedOptions().timeZone !== timezone && (
-            <Text variant="caption" ink="muted">{t`In the venue’s time zone, ${zone}.`}</Text>
-          )}
-        </Card>
-      )}
+        ) : (
+          weekdays.map((day) => (
+            <HoursLine key={day} days={weekday(day)} times={hours[day]} ink={day === today ? 'accent' : undefined} />
+          ))
+        )}
+        {showsTimes && Intl.DateTimeFormat().resolvedOptions().timeZone !== timezone && (
+          <Text variant="caption" ink="muted">{t`In the venue’s time zone, ${zone}.`}</Text>
+        )}
+      </Card>
     </Section>
   );
 }

@@ -50,7 +50,7 @@ function VenueDetail({
       <VenueSummary venue={venue} lengthLabel={t`In line now`} />
       {!ticket && <WhyNotNow venue={venue} refusal={refusal} />}
       <VenueTrends trends={trends} />
-      <OpeningHours venue={venue} today={trends?.weekday} />
+      <OpeningHours venue={venue} trends={trends} />
       {venue.lat !== null && venue.lng !== null && <VenueLocation lat={venue.lat} lng={venue.lng} />}
     </Screen>
   );

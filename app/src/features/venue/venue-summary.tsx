@@ -59,11 +59,12 @@ export function joinRefusal(venue: Venue, hasCode: boolean): string | undefined 
 
 export function WhyNotNow({ venue, refusal }: { venue: Venue; refusal: string | undefined }): ReactNode {
   const { t } = useLingui();
-  const { weekdayAndTime } = useFormat();
+  const { weekdayAndTime, localDateAndTime } = useFormat();
   const sentence = useRefusalSentence();
   if (!refusal) return null;
 
-  const opening = venue.opens_at_local && weekdayAndTime(venue.opens_at_local);
+  const isThisWeek = Date.parse(venue.opens_at ?? '') - Date.parse(venue.server_time) < 6 * 86_400_000;
+  const opening = venue.opens_at_local && (isThisWeek ? weekdayAndTime : localDateAndTime)(venue.opens_at_local);
   if (refusal === 'remote_join_off') return <Notice>{sentence(refusal)}</Notice>;
   return (
     <Notice tone="warning" icon={Clock}>

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useQueryClient } from '@tanstack/react-query';
-import { Trash2 } from 'lucide';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { Branch } from '../../api/contract';
 import { rpc } from '../../api/rpc';
 import { isolate } from '../../i18n/use-format';
@@ -15,11 +14,12 @@ import { useRequestForm } from '../../ui/use-request-form';
 interface Props {
   branch: Branch;
   onDeleted: () => void;
+  onClose: () => void;
 }
 
 const looseOrder = { sensitivity: 'base', ignorePunctuation: true } as const;
 
-function Confirmation({ branch, onDeleted, onClose }: Props & { onClose: () => void }): ReactElement {
+export function DeleteBusinessSheet({ branch, onDeleted, onClose }: Props): ReactElement {
   const { t } = useLingui();
   const queries = useQueryClient();
   const name = isolate(branch.business_name);
@@ -45,16 +45,5 @@ function Confirmation({ branch, onDeleted, onClose }: Props & { onClose: () => v
       <RefusalNotice code={form.problem} />
       <Button kind="danger" label={t`Yes, delete`} busy={form.busy} onPress={form.submit} />
     </Sheet>
-  );
-}
-
-export function DeleteBusiness(props: Props): ReactElement {
-  const { t } = useLingui();
-  const [isAsking, setAsking] = useState(false);
-  return (
-    <>
-      <Button kind="danger" icon={Trash2} label={t`Delete this business`} onPress={() => setAsking(true)} />
-      {isAsking && <Confirmation {...props} onClose={() => setAsking(false)} />}
-    </>
   );
 }

@@ -1,0 +1,141 @@
+import { useLingui } from '@lingui/react/macro';
+import { CalendarPlus } from 'lucide';
+import { type ReactElement, useState } from 'react';
+import type { Branch, SpecialHours } from '../../api/contract';
+import { rpc } from '../../api/rpc';
+import { useFormat } from '../../i18n/use-format';
+import { useHoursWords } from '../../i18n/use-hours-words';
+import { DatePicker } from '../../platform/date-picker';
+import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/choices';
+import { Field, FieldError } from '../../ui/field';
+import { List, ListRow, Section } from '../../ui/list';
+import { RefusalNotice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { usePalette } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+import { useRequest } from '../../ui/use-request';
+import { type FieldBinding, useRequestForm } from '../../ui/use-request-form';
+import { DayTimes } from './day-times';
+import { useKeepBranch } from './use-branches';
+
+function DateField({ label, value, onChangeText }: FieldBinding & { label: string }): ReactElement {
+  const { day } = useFormat();
+  const { ink, paper, outline } = usePalette();
+  const look = {
+    minHeight: 52,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: outline,
+    backgroundColor: paper,
+    color: ink,
+  };
+  return (
+    <Column gap="xs" style={{ flexGrow: 1, flexBasis: 140 }}>
+      <Text variant="label">{label}</Text>
+      <DatePicker label={label} date={value} onChange={onChangeText} look={look}>
+        <Text centred>{value && day(value, true)}</Text>
+      </DatePicker>
+    </Column>
+  );
+}
+
+interface SheetProps {
+  branch: Branch;
+  /** Undefined for new ones. */
+  entry: SpecialHours | undefined;
+  onClose: () => void;
+}
+
+function SpecialHoursSheet({ branch, entry, onClose }: SheetProps): ReactElement {
+  const { t } = useLingui();
+  const keepBranch = useKeepBranch();
+  const today = branch.server_time.slice(0, 10);
+
+  /** The list is read afresh, so that another owner's entries are not lost. */
+  async function save(...replacement: SpecialHours[]): Promise<void> {
+    const latest = (await rpc('list_branches', {})).find(({ id }) => id === branch.id) ?? branch;
+    const isReplaced = ({ from, to }: SpecialHours): boolean =>
+      [entry, ...replacement].some((each) => each?.from === from && each.to === to);
+    const special_hours = [...latest.special_hours.filter((each) => !isReplaced(each)), ...replacement];
+    keepBranch(await rpc('update_branch', { branch_id: branch.id, changes: { special_hours } }));
+    onClose();
+  }
+
+  const removal = useRequest(save);
+  const form = useRequestForm({
+    defaults: { from: today, to: today, times: [] as string[], keep_days_off: true, ...entry, name: entry?.name ?? '' },
+    fieldOf: { name_too_long: 'name', invalid_dates: 'to', invalid_hours: 'times', overlapping_hours: 'times' },
+    send: (values) => save({ ...values, keep_days_off: values.keep_days_off && values.from !== values.to }),
+  });
+  const [from, to, times, daysOff] = [
+    form.field('from'),
+    form.field('to'),
+    form.field('times'),
+    form.field('keep_days_off'),
+  ];
+
+  function startOn(date: string): void {
+    from.onChangeText(date);
+    if (to.value === from.value || to.value < date) to.onChangeText(date);
+  }
+
+  return (
+    <Sheet title={t`Special hours`} onClose={onClose}>
+      <Field {...form.field('name')} label={t`Occasion (optional)`} hint={t`Guests see it, such as “Ramadan”.`} />
+      <Row wrap>
+        <DateField {...from} onChangeText={startOn} label={t`First day`} />
+        <DateField {...to} label={t`Last day`} />
+      </Row>
+      {to.error && <FieldError>{to.error}</FieldError>}
+      <DayTimes day={t`Open`} times={times.value} error={times.error} onChange={times.onChangeText} />
+      {times.value.length > 0 && from.value !== to.value && (
+        <Checkbox
+          label={t`Stay closed on the usual days off`}
+          checked={daysOff.value}
+          onChange={daysOff.onChangeText}
+        />
+      )}
+      <RefusalNotice code={form.problem ?? removal.problem} />
+      <Button large label={t`Save these hours`} busy={form.busy} onPress={form.submit} />
+      {entry && <Button kind="danger" label={t`Remove them`} busy={removal.busy} onPress={removal.send} />}
+    </Sheet>
+  );
+}
+
+export function SpecialHoursList({ branch }: { branch: Branch }): ReactElement {
+  const { t } = useLingui();
+  const { periods, dates } = useHoursWords();
+  const [editing, setEditing] = useState<SpecialHours | 'new'>();
+  const entries = [...branch.special_hours].sort((one, other) => one.from.localeCompare(other.from));
+
+  return (
+    <Section title={t`Special hours`}>
+      <List>
+        {entries.map((entry) => (
+          <ListRow
+            key={`${entry.from} ${entry.to}`}
+            label={dates(entry)}
+            detail={[entry.name, ...periods(entry.times)].filter(Boolean).join('\n')}
+            onPress={() => setEditing(entry)}
+          />
+        ))}
+        <ListRow
+          icon={CalendarPlus}
+          label={t`Add special hours`}
+          detail={t`For a holiday or a season. Where two overlap, the shorter applies.`}
+          onPress={() => setEditing('new')}
+        />
+      </List>
+      {editing && (
+        <SpecialHoursSheet
+          branch={branch}
+          entry={editing === 'new' ? undefined : editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

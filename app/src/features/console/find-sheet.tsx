@@ -1,0 +1,75 @@
+import { useLingui } from '@lingui/react/macro';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { ListedTicket } from '../../api/contract';
+import { codeOf } from '../../api/refusal';
+import { rpc } from '../../api/rpc';
+import { Field } from '../../ui/field';
+import { RefusalNotice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useOutcome } from '../ticket/outcome';
+import { CommandButton, ConsoleActor } from './command-button';
+import { TicketSummary, useTicketLabel } from './ticket-summary';
+import { CallButton, RemoveButton } from './ticket-buttons';
+
+function Found({ ticket, onSent }: { ticket: ListedTicket; onSent: () => void }): ReactElement {
+  const { t } = useLingui();
+  const guest = useTicketLabel()(ticket);
+  const { label } = useOutcome(ticket);
+  const standing = ticket.state === 'waiting' ? t`Waiting` : t`Called`;
+
+  return (
+    <Column testID="found-ticket">
+      <TicketSummary ticket={ticket} detail={ticket.closed_at ? label : standing}>
+        {ticket.state === 'waiting' && <CallButton ticket={ticket} onSent={onSent} />}
+        {ticket.closed_at ? (
+          <CommandButton
+            kind="plain"
+            label={t`Bring back`}
+            spokenLabel={t`Bring back ${guest}`}
+            command={{ name: 'bring_back', args: { ticket_id: ticket.id } }}
+            onSent={onSent}
+          />
+        ) : (
+          <RemoveButton ticket={ticket} onSent={onSent} />
+        )}
+      </TicketSummary>
+    </Column>
+  );
+}
+
+/** The server searches, since a very long line is not all on the screen. */
+export function FindSheet({ branchId, onClose }: { branchId: string; onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const [search, setSearch] = useState('');
+  const version = ConsoleActor.useSelector(({ context }) => context.confirmed?.version);
+  const { data: found, error } = useQuery({
+    queryKey: ['find', branchId, search, version],
+    queryFn: () => rpc('find_tickets', { branch_id: branchId, search }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  return (
+    <Sheet title={t`Find a guest`} atTop onClose={onClose}>
+      <Field
+        label={t`Name or number`}
+        value={search}
+        onChangeText={setSearch}
+        autoFocus
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <RefusalNotice code={error ? codeOf(error) : undefined} />
+      {!search.trim() && <Text variant="label" ink="muted">{t`Ended in the last hour`}</Text>}
+      {!found && !error && <ActivityIndicator aria-label={t`Loading`} />}
+      {found?.length === 0 && <Text role="status" ink="muted">{t`Nobody`}</Text>}
+      {found?.map((ticket) => (
+        <Found key={ticket.id} ticket={ticket} onSent={onClose} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useContext } from 'react';
+import { cached } from '../../platform/cache';
+import { hasShortcuts, useShortcuts } from '../../platform/shortcuts';
+import { Checkbox } from '../../ui/choices';
+import { IsShowingContext } from '../../ui/is-showing';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { usePalette } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { useCached } from '../../ui/use-cached';
+import { ConsoleActor } from './command-button';
+import type { Command } from './commands';
+import type { ConsoleSheet } from './open-sheet';
+import type { Queue } from './read-queue';
+
+/** Someone who dictates may need single keys to do nothing. */
+const switchedOff = cached<true>('shortcuts-off');
+
+export function useConsoleShortcuts(
+  { branch, waiting, called }: Queue,
+  openSheet: (sheet: ConsoleSheet) => void,
+): void {
+  const actor = ConsoleActor.useActorRef();
+  const lastId = ConsoleActor.useSelector(({ context }) => context.lastHandled?.id);
+  const isOn = !useCached(switchedOff);
+  const act = (command: Command): void => actor.send({ type: 'act', command });
+  // Only the guest whom this console called, so that a key never ends another clerk's.
+  const mine = called.find(({ id }) => id === lastId);
+  const args = { ticket_id: mine?.id ?? '' };
+
+  useShortcuts(
+    {
+      n: () => waiting.length > 0 && act({ name: 'call_next', args: { branch_id: branch.id } }),
+      a: () => mine && act({ name: 'mark_arrived', args }),
+      s: () => mine && act({ name: 'close_ticket', args: { ...args, outcome: 'served' } }),
+      x: () => mine?.arrived_at === null && act({ name: 'close_ticket', args: { ...args, outcome: 'no_show' } }),
+      w: () => openSheet('walkIn'),
+      f: () => openSheet('find'),
+    },
+    useContext(IsShowingContext) && isOn,
+  );
+}
+
+export function ShortcutsKey(): ReactNode {
+  const { t } = useLingui();
+  const { outline } = usePalette();
+  const isOn = !useCached(switchedOff);
+  if (!hasShortcuts) return null;
+
+  const keys = { N: t`Call next`, A: t`Arrived`, S: t`Served`, X: t`No-show`, W: t`Add walk-in`, F: t`Find a guest` };
+  return (
+    <Column>
+      <Checkbox
+        label={t`Keyboard shortcuts`}
+        checked={isOn}
+        onChange={(on) => switchedOff.set(on ? undefined : true)}
+      />
+      {isOn && (
+        <Row wrap style={{ columnGap: space.lg }}>
+          {Object.entries(keys).map(([key, does]) => (
+            <Row key={key} gap="xs">
+              <Text
+                variant="caption"
+                centred
+                style={{ width: 24, borderWidth: 1, borderColor: outline, borderRadius: 6 }}
+              >
+                {key}
+              </Text>
+              <Text variant="caption" ink="muted">
+                {does}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import { X } from 'lucide';
+import type { ReactElement } from 'react';
+import type { ListedTicket } from '../../api/contract';
+import { CommandButton } from './command-button';
+import { useTicketLabel } from './ticket-summary';
+
+interface Props {
+  ticket: ListedTicket;
+  onSent?: () => void;
+}
+
+export function CallButton({ ticket, onSent }: Props): ReactElement {
+  const { t } = useLingui();
+  const guest = useTicketLabel()(ticket);
+  return (
+    <CommandButton
+      kind="secondary"
+      label={t`Call`}
+      spokenLabel={t`Call ${guest}`}
+      command={{ name: 'call_ticket', args: { ticket_id: ticket.id } }}
+      onSent={onSent}
+    />
+  );
+}
+
+/** It asks nothing, since the footer offers to undo it. */
+export function RemoveButton({ ticket, onSent }: Props): ReactElement {
+  const { t } = useLingui();
+  const guest = useTicketLabel()(ticket);
+  return (
+    <CommandButton
+      kind="quiet"
+      iconOnly
+      icon={X}
+      label={t`Remove ${guest}`}
+      command={{ name: 'close_ticket', args: { ticket_id: ticket.id, outcome: 'removed' } }}
+      onSent={onSent}
+      style={{ marginHorizontal: -6 }}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/svgChart';
+import type { ReactElement, RefObject } from 'react';
+
+export const chartRenderer = { install: SVGRenderer, name: 'svg' as 'svg' | 'canvas' };
+
+/** What echarts draws on. It leaves touches to the page, which must scroll. */
+export function ChartSurface({ surface }: { surface: RefObject<null> }): ReactElement {
+  return <SvgChart ref={surface} handleGesture={false} />;
+}

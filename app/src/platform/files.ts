@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+const page = (svg: string): string =>
+  `<meta charset="utf-8"><style>@page{margin:0}body{margin:0}svg{position:fixed;width:100%;height:100%}</style>${svg}`;
+
+/** Offers a file to the system's share sheet, which can also save it. */
+export async function saveCsv(name: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, `${name}.csv`);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+export async function savePoster(_name: string, svg: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html: page(svg) });
+  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+/** Returns the way to print this picture on one sheet. */
+export function usePrinting(svg: string | undefined): () => void {
+  // Closing the dialog counts as a failure on iOS.
+  return () => void printAsync({ html: page(svg ?? '') }).catch(() => undefined);
+}
+
+export const savesByShareSheet: boolean = true;
