@@ -4,7 +4,7 @@ const shared = {
   testMatch: ['<rootDir>/tests/*.test.{ts,tsx}'],
   // These come only as ES modules, or as untransformed React Native code.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|nanoid|uqr|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|nanoid|uqr|standard-navigation|echarts|zrender|@wuba))',
   ],
 };
 

@@ -133,7 +133,7 @@ test('an owner is told to delete the business first, and can', async ({ server, 
   await expect(owner.getByRole('alert')).toContainText('You own a business. Delete it first');
 
   await button(owner, 'Go to my business').click();
-  await row(owner, /Corner Café/).click();
+  await row(owner, /^Corner Café/).click();
   await button(owner, 'Code and settings').click();
   await button(owner, 'Delete this business').click();
   await field(owner, 'Type its name to confirm').fill('Corner');

@@ -75,6 +75,27 @@ export async function openConsole(page, server, venue) {
   return page;
 }
 
+/** `part` is settings, staff or reports. */
+export async function openBranch(page, server, venue, part) {
+  await page.goto(`${server.url}/business/${venue.branch.id}/${part}`);
+  await signIn(page, server, venue.email);
+  await expect(page.getByRole('radio', { name: 'Reports' })).toBeVisible();
+  return page;
+}
+
+/** Call it before the page loads. It returns the way to count the tones played so far. */
+export async function listenForTones(page) {
+  await page.addInitScript(() => {
+    const { start } = OscillatorNode.prototype;
+    window.tones = 0;
+    OscillatorNode.prototype.start = function (when) {
+      window.tones++;
+      start.call(this, when);
+    };
+  });
+  return () => page.evaluate(() => window.tones);
+}
+
 export async function joinLine(page, server, venue, name = 'Sam') {
   await page.goto(joinUrl(server, venue));
   await field(page, 'Your name').fill(name);

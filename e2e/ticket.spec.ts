@@ -6,6 +6,7 @@ import {
   joinLine,
   joinUrl,
   keptOffline,
+  listenForTones,
   position,
   row,
   scan,
@@ -22,21 +23,13 @@ test('the alert setting is kept, and the page chimes once at that place and once
 }) => {
   const [venue, guest] = [await server.venue(), await newPage()];
   await venue.walkIns(...'ABCDEF');
-  let tones = 0;
-  await guest.exposeFunction('heard', () => tones++);
-  await guest.addInitScript(() => {
-    const { start } = OscillatorNode.prototype;
-    OscillatorNode.prototype.start = function (when) {
-      window.heard();
-      start.call(this, when);
-    };
-  });
+  const tones = await listenForTones(guest);
   await joinLine(guest, server, venue);
   await button(guest, 'Alert me when I’m number 3 in line').click();
   await guest.getByRole('radio', { name: '6' }).click();
   await expect(button(guest, 'Alert me when I’m number 6 in line')).toBeEnabled();
   const ticket = (await venue.here('get_console')).waiting.at(-1);
-  expect([ticket.alert_at_ahead, tones]).toEqual([6, 0]);
+  expect([ticket.alert_at_ahead, await tones()]).toEqual([6, 0]);
 
   await venue.here('call_next');
   await expect(guest.getByText('Almost your turn.')).toBeVisible();
@@ -44,10 +37,10 @@ test('the alert setting is kept, and the page chimes once at that place and once
   await expect(position(guest)).toHaveText('5');
   await button(guest, "I'm on my way").click();
   await expect(guest.getByText('The staff know')).toBeVisible();
-  expect(tones).toBe(3);
+  expect(await tones()).toBe(3);
   await venue.act('call_ticket', ticket);
   await expect(heading(guest, "It's your turn")).toBeInViewport();
-  await expect.poll(() => tones).toBe(6);
+  await expect.poll(tones).toBe(6);
 });
 
 test('a page that is out of sight shows the call as a notification', async ({ server, newPage }) => {

@@ -31,6 +31,11 @@ svg {
 
 /* The poster, on one sheet of any size. With no margin, browsers print no address or date on it. */
 @media print {
+  html {
+    background: none !important;
+    color-scheme: light;
+  }
+
   #printed {
     display: block;
     page: poster;

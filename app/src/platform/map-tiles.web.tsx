@@ -39,7 +39,7 @@ export default function MapTiles({
         attributionControl: false,
       });
       map.on('load', onDrawn);
-      map.on('moveend', ({ target }) => onMoved?.(target.getCenter().wrap()));
+      map.on('moveend', ({ target, originalEvent }) => originalEvent && onMoved?.(target.getCenter().wrap()));
       map.on('error', onFailure);
     }
 

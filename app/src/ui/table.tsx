@@ -10,13 +10,24 @@ export interface TableData {
   rows: string[][];
 }
 
-export function Table({ label, headings, rows }: TableData & { label: string }): ReactElement {
+interface Props extends TableData {
+  label: string;
+  /** Gives each row's name a line of its own, where names are long and the screen is narrow. */
+  stacked?: boolean;
+}
+
+export function Table({ label, headings, rows, stacked }: Props): ReactElement {
   const { hairline } = usePalette();
-  const line = { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.sm } as const;
-  const cell = (column: number): object => ({
-    flex: column === 0 ? 2 : 1,
-    alignItems: column === 0 ? 'flex-start' : 'flex-end',
-  });
+  const line = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  } as const;
+  const nameCell = stacked ? { width: '100%' } : { flex: 2 };
+  const cell = (column: number): object =>
+    column === 0 ? nameCell : { flex: 1, alignItems: stacked ? 'flex-start' : 'flex-end' };
 
   return (
     <View role="table" aria-label={label}>

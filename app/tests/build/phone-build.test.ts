@@ -79,6 +79,7 @@ test.each(['ios', 'android'])('every native module is linked for %s, once', asyn
       ],
       ...['@maplibre/maplibre-react-native', 'react-native-mmkv', 'react-native-nitro-modules'],
       ...['react-native-notify-kit', 'react-native-safe-area-context', 'react-native-screens', 'react-native-svg'],
+      ...['expo-file-system', 'expo-location', 'expo-print', 'expo-sharing', '@react-native-community/datetimepicker'],
     ]),
   );
   expect('@react-native-ml-kit/barcode-scanning' in dependencies).toBe(platform === 'android');
@@ -100,6 +101,8 @@ describe('Android', () => {
     const asked = [...own, ...manifests.flatMap(permissionsIn)].map(([, name]) => name);
 
     expect([...new Set(asked)].filter((name) => !removed.includes(name)).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'INTERNET',
@@ -127,7 +130,7 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  const used = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+  const used = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription', 'NSLocationWhenInUseUsageDescription'];
   const project = () => read('ios/VirtualQueue.xcodeproj/project.pbxproj');
 
   test('asks only for what it uses, in both languages', async () => {

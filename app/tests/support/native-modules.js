@@ -53,6 +53,37 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ seekTo: async () => undefined, play: () => mockPhone.chimes++ }),
 }));
 
+// Android's date dialogs. A test answers for them through the library's own `open`.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
+  NativeModules[name] = {};
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 30.0444, longitude: 31.2357 } }),
+}));
+
+jest.mock('expo-print', () => ({
+  printAsync: async ({ html }) => mockPhone.printed.push(html),
+  printToFileAsync: async ({ html }) => ({ uri: mockPhone.write('file:///cache/print.pdf', html) }),
+}));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (folder, name) {
+    this.uri = `${folder}/${name}`;
+    this.create = () => mockPhone.write(this.uri, '');
+    this.write = (text) => mockPhone.write(this.uri, text);
+  },
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, { mimeType }) => mockPhone.shared.push({ uri, mimeType, contents: mockPhone.files[uri] }),
+}));
+
+// echarts looks for this to tell where it is running. React Native defines it.
+global.self = global;
+
 // It fetches its style as the real map does, and draws nothing.
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { createElement, useEffect } = require('react');

@@ -11,6 +11,9 @@ const outOfTheBox = () => ({
   /** The PNG that the picker hands over. Without one, the guest closes the picker. */
   picture: undefined,
   chimes: 0,
+  files: {},
+  printed: [],
+  shared: [],
   /** Every address that the app has asked for. */
   requests: [],
 });
@@ -22,6 +25,10 @@ const phone = {
   networkListeners,
   sockets,
   reset: () => Object.assign(phone, outOfTheBox()),
+  write(uri, contents) {
+    phone.files[uri] = contents;
+    return uri;
+  },
   codesInPicture() {
     const { data, width, height } = PNG.sync.read(phone.picture);
     const code = jsQR(new Uint8ClampedArray(data), width, height);

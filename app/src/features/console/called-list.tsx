@@ -7,7 +7,7 @@ import { Card, Column, Row } from '../../ui/stack';
 import { space } from '../../ui/tokens';
 import { useGraceCountdown } from '../../ui/use-clock';
 import { CommandButton } from './command-button';
-import { calledCardHeight, EmptyList, ListHeading } from './list-parts';
+import { EmptyList, ListHeading, useCalledCard } from './list-parts';
 import type { Queue } from './read-queue';
 import { RemoveButton } from './ticket-buttons';
 import { TicketSummary } from './ticket-summary';
@@ -29,12 +29,30 @@ function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
   const { t } = useLingui();
   const args = { ticket_id: ticket.id };
   const hasArrived = ticket.arrived_at !== null;
+  const { minHeight, hasOneRow } = useCalledCard();
+
+  const rarer = (
+    <>
+      <CommandButton
+        kind="quiet"
+        icon={hasOneRow ? undefined : Megaphone}
+        label={t`Call again`}
+        command={{ name: 'call_again', args }}
+        style={grow}
+      />
+      <CommandButton
+        kind="quiet"
+        icon={hasOneRow ? undefined : SkipForward}
+        label={t`Skip`}
+        spokenLabel={t`Skip: three places back`}
+        command={{ name: 'skip_ticket', args }}
+        style={grow}
+      />
+    </>
+  );
 
   return (
-    <Card
-      testID="called-ticket"
-      style={{ padding: space.md, minHeight: calledCardHeight, justifyContent: 'space-between' }}
-    >
+    <Card testID="called-ticket" style={{ padding: space.md, minHeight, justifyContent: 'space-between' }}>
       <TicketSummary ticket={ticket}>
         {hasArrived ? (
           <Badge tone="accent" icon={UserCheck}>{t`Here`}</Badge>
@@ -65,24 +83,13 @@ function CalledCard({ ticket }: { ticket: ListedTicket }): ReactElement {
           command={{ name: 'close_ticket', args: { ...args, outcome: 'no_show' } }}
           style={grow}
         />
+        {hasOneRow && rarer}
       </Row>
-      <Row wrap style={{ gap: 0, marginTop: -space.sm, marginBottom: -space.sm }}>
-        <CommandButton
-          kind="quiet"
-          icon={Megaphone}
-          label={t`Call again`}
-          command={{ name: 'call_again', args }}
-          style={grow}
-        />
-        <CommandButton
-          kind="quiet"
-          icon={SkipForward}
-          label={t`Skip`}
-          spokenLabel={t`Skip: three places back`}
-          command={{ name: 'skip_ticket', args }}
-          style={grow}
-        />
-      </Row>
+      {!hasOneRow && (
+        <Row wrap style={{ gap: 0, marginVertical: -space.sm }}>
+          {rarer}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import type { Ticket } from '../../api/contract';
 import { isConnectionProblem } from '../../api/refusal';
 import { useRefusalSentence } from '../../i18n/refusals';
+import { useTicketLabel } from '../../i18n/use-ticket-label';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/stack';
@@ -12,7 +13,6 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { CommandButton, ConsoleActor } from './command-button';
 import { ticketOf } from './commands';
 import type { Queue } from './read-queue';
-import { useTicketLabel } from './ticket-summary';
 
 export function Trouble({ queue }: { queue: Queue }): ReactNode {
   const { t } = useLingui();

@@ -8,6 +8,7 @@ import { Failed, Loading } from '../../ui/message';
 import { Screen } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
+import { space } from '../../ui/tokens';
 import { useArrivalSound } from './arrival-sound';
 import { CalledList } from './called-list';
 import { ConsoleActor } from './command-button';
@@ -51,10 +52,13 @@ function Lists({ queue }: { queue: Queue }): ReactElement {
       {controls}
       <Row fill gap="xl" style={{ alignItems: 'stretch' }}>
         <WaitingList queue={queue} />
-        <Column fill gap="sm">
-          <ScrollView>{atTheCounter}</ScrollView>
+        <ScrollView
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1, justifyContent: 'space-between', gap: space.lg }}
+        >
+          {atTheCounter}
           <ShortcutsKey />
-        </Column>
+        </ScrollView>
       </Row>
     </>
   );

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import type { ListedTicket } from '../../api/contract';
 import { codeOf } from '../../api/refusal';
 import { rpc } from '../../api/rpc';
+import { useTicketLabel } from '../../i18n/use-ticket-label';
 import { Field } from '../../ui/field';
 import { RefusalNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -12,7 +13,7 @@ import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useOutcome } from '../ticket/outcome';
 import { CommandButton, ConsoleActor } from './command-button';
-import { TicketSummary, useTicketLabel } from './ticket-summary';
+import { TicketSummary } from './ticket-summary';
 import { CallButton, RemoveButton } from './ticket-buttons';
 
 function Found({ ticket, onSent }: { ticket: ListedTicket; onSent: () => void }): ReactElement {

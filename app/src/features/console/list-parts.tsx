@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
-import { radius, space } from '../../ui/tokens';
+import { radius, space, widths } from '../../ui/tokens';
 
 /** The height of one plain called card, so that calling or serving one guest moves nothing beneath it. */
-export const calledCardHeight = 182;
+export function useCalledCard(): { minHeight: number; hasOneRow: boolean } {
+  const hasOneRow = useWindowDimensions().width >= widths.wide;
+  return { hasOneRow, minHeight: hasOneRow ? 138 : 182 };
+}
 
 export function ListHeading({ count, children }: { count: number; children: string }): ReactElement {
   const { digits } = useFormat();
@@ -32,7 +36,7 @@ export function EmptyList({ children }: { children: string }): ReactElement {
     borderRadius: radius.card,
   } as const;
   return (
-    <Column style={[outline, { minHeight: calledCardHeight, justifyContent: 'center', padding: space.lg }]}>
+    <Column style={[outline, { minHeight: useCalledCard().minHeight, justifyContent: 'center', padding: space.lg }]}>
       <Text ink="muted" centred>
         {children}
       </Text>

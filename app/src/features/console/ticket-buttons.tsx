@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { X } from 'lucide';
 import type { ReactElement } from 'react';
 import type { ListedTicket } from '../../api/contract';
+import { useTicketLabel } from '../../i18n/use-ticket-label';
 import { CommandButton } from './command-button';
-import { useTicketLabel } from './ticket-summary';
 
 interface Props {
   ticket: ListedTicket;

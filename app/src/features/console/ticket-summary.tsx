@@ -4,24 +4,15 @@ import { Footprints, Pencil } from 'lucide';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Pressable } from 'react-native';
 import type { ListedTicket } from '../../api/contract';
-import { isolate, useFormat } from '../../i18n/use-format';
+import { useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
 import { minTarget, pressedOpacity, radius, space } from '../../ui/tokens';
+import { ConsoleActor } from './command-button';
 import { OpenSheetContext } from './open-sheet';
-
-/** Such as "Number 12, Sam". */
-export function useTicketLabel(): (ticket: Pick<ListedTicket, 'number' | 'display_name'>) => string {
-  const { t } = useLingui();
-  const { digits } = useFormat();
-  return (ticket) => {
-    const [number, name] = [digits(ticket.number), ticket.display_name && isolate(ticket.display_name)];
-    return name ? t`Number ${number}, ${name}` : t`Number ${number}`;
-  };
-}
 
 interface Props {
   ticket: ListedTicket;
@@ -36,11 +27,12 @@ export function TicketSummary({ ticket, detail, isLate, children }: Props): Reac
   const { t } = useLingui();
   const { accent, sunken } = usePalette();
   const openSheet = useContext(OpenSheetContext);
+  const isLive = ConsoleActor.useSelector((state) => state.matches('live'));
   const isCalled = ticket.state === 'called';
   const partySize = ticket.party_size;
   const party = t`${plural(partySize, { one: '# person', other: '# people' })}`;
   const tile = { minWidth: minTarget, minHeight: minTarget, paddingHorizontal: space.xs, borderRadius: radius.control };
-  const isOnTheWay = ticket.on_my_way_at !== null && ticket.arrived_at === null;
+  const isOnTheWay = ticket.on_my_way_at !== null && !ticket.arrived_at && !ticket.closed_at;
 
   return (
     <Column gap="sm">
@@ -52,7 +44,7 @@ export function TicketSummary({ ticket, detail, isLate, children }: Props): Reac
         </Column>
         <Pressable
           role="button"
-          disabled={ticket.closed_at !== null}
+          disabled={!isLive || ticket.closed_at !== null}
           onPress={() => openSheet(ticket)}
           style={({ pressed }) => [
             { flex: 1, minHeight: minTarget, justifyContent: 'center', paddingStart: space.xs },

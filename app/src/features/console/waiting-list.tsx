@@ -19,13 +19,14 @@ const WaitingRow = memo(function WaitingRow({ ticket }: { ticket: ListedTicket }
   const { digits } = useFormat();
   const [waited, quoted] = [digits(minutes), digits(ticket.quoted_minutes)];
   const isLate = minutes > ticket.quoted_minutes;
+  const inTime = minutes === 0 ? t`new, quoted ${quoted} min` : t`${waited} of ${quoted} min`;
 
   return (
     <Card testID="waiting-ticket" style={{ padding: space.md, marginTop: space.sm }}>
       <TicketSummary
         ticket={ticket}
         isLate={isLate}
-        detail={isLate ? t`${waited} min, over the ${quoted} quoted` : t`${waited} of ${quoted} min`}
+        detail={isLate ? t`${waited} min, over the ${quoted} quoted` : inTime}
       >
         <CallButton ticket={ticket} />
         <RemoveButton ticket={ticket} />

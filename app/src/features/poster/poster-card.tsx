@@ -38,18 +38,6 @@ export function PosterCard({ branch, publicUrl }: { branch: Branch; publicUrl: s
       <Card centred>
         <VenueTitle venue={branch} centred headingLevel={2} />
         <StatusBadge status={branch.status} />
-        <Column>
-          <Text variant="heading" ink="accent" centred>
-            {posterWords.ar.call}
-          </Text>
-          <Text variant="heading" ink="accent" centred>
-            {posterWords.en.call}
-          </Text>
-        </Column>
-        <QrCode text={link} label={t`QR code for joining the line`} />
-        <Text variant="caption" ink="muted" centred selectable>
-          {link}
-        </Text>
         <Row wrap style={{ alignSelf: 'stretch' }}>
           <Button icon={Printer} label={t`Print the poster`} onPress={print} style={{ flexGrow: 1 }} />
           <Button
@@ -62,6 +50,18 @@ export function PosterCard({ branch, publicUrl }: { branch: Branch; publicUrl: s
           />
         </Row>
         <RefusalNotice code={saving.problem} />
+        <Column>
+          <Text variant="heading" ink="accent" centred>
+            {posterWords.ar.call}
+          </Text>
+          <Text variant="heading" ink="accent" centred>
+            {posterWords.en.call}
+          </Text>
+        </Column>
+        <QrCode text={link} label={t`QR code for joining the line`} />
+        <Text variant="caption" ink="muted" centred selectable>
+          {link}
+        </Text>
       </Card>
     </>
   );

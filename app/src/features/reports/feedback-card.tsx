@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { RpcReply } from '../../api/contract';
 import { rpc } from '../../api/rpc';
 import { useFormat } from '../../i18n/use-format';
+import { useTicketLabel } from '../../i18n/use-ticket-label';
 import { Button } from '../../ui/button';
 import { Rule } from '../../ui/list';
 import { RefusalNotice } from '../../ui/notice';
@@ -13,7 +14,6 @@ import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { useRequest } from '../../ui/use-request';
-import { useTicketLabel } from '../console/ticket-summary';
 import { useFigures } from './use-figures';
 
 type Page = RpcReply<'list_feedback'>;

@@ -53,7 +53,7 @@ function TableCard({ title, ...table }: TableData & { title: string }): ReactEle
       <Text variant="heading" headingLevel={2}>
         {title}
       </Text>
-      <Table label={title} {...table} />
+      <Table label={title} stacked={!useTwoColumns()} {...table} />
     </Card>
   );
 }

@@ -1,6 +1,18 @@
 import { desktop } from '../test-support/browser.ts';
 import { newEmail } from '../test-support/server.ts';
-import { button, expect, field, heading, joinLine, openConsole, position, signIn, test } from './fixtures.ts';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  joinLine,
+  listenForTones,
+  openConsole,
+  position,
+  row,
+  signIn,
+  test,
+} from './fixtures.ts';
 
 const calledNumbers = async (venue) => (await venue.here('get_console')).called.map((ticket) => ticket.number);
 
@@ -46,7 +58,6 @@ test('staff add a walk-in, skip, check in, mark a no-show, remove and pause', as
   const staff = await openConsole(await newPage(desktop), server, venue);
   const guest = await joinLine(await newPage(), server, venue, '<b>Sam</b> {0}');
   const [waiting, called] = [staff.getByTestId('waiting-ticket'), staff.getByTestId('called-ticket')];
-  const more = (row) => row.getByRole('button', { name: /^More for/ }).click();
 
   await button(guest, "I'm on my way").click();
   await expect(waiting).toContainText([/<b>Sam<\/b> \{0\}.*On the way/]);
@@ -57,7 +68,6 @@ test('staff add a walk-in, skip, check in, mark a no-show, remove and pause', as
   await button(staff, 'Done').click();
 
   await button(staff, 'Call next').click();
-  await more(called);
   await button(staff, 'Skip: three places back').click();
   await expect(position(guest)).toHaveText('2');
   await expect(waiting).toContainText(['Walk-in', 'Sam']);
@@ -68,73 +78,12 @@ test('staff add a walk-in, skip, check in, mark a no-show, remove and pause', as
   await button(staff, 'Call next').click();
   await button(staff, 'Arrived').click();
   await expect(heading(guest, 'You’re checked in')).toBeVisible();
-  await more(called);
-  await button(staff, 'Remove from the line').click();
+  await called.getByRole('button', { name: /^Remove Number 1/ }).click();
   await expect(heading(guest, 'The staff removed your ticket')).toBeVisible();
 
   await staff.getByRole('radio', { name: 'Paused' }).click();
   await expect(staff.getByRole('radio', { name: 'Paused' })).toBeChecked();
   expect(await venue.here('get_venue')).toMatchObject({ join_refusal: 'queue_paused' });
-});
-
-test('settings name a bad value, ask before they are lost, and save as typed', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  const owner = await openConsole(await newPage(desktop), server, venue);
-  await button(owner, 'Code and settings').click();
-
-  await field(owner, 'Minutes to arrive').fill('45');
-  await button(owner, 'Open the console').click();
-  await owner.getByRole('dialog').getByRole('button', { name: 'Save changes' }).click();
-  await expect(field(owner, 'Minutes to arrive')).toHaveAccessibleDescription(
-    'Minutes to arrive must be from 1 to 30.',
-  );
-
-  await field(owner, 'Minutes to arrive').fill('١٢');
-  await owner.getByRole('radio', { name: 'Set hours' }).click();
-  await field(owner, 'Sunday closes').fill('5pm');
-  await button(owner, 'Save changes').click();
-  await expect(owner.getByRole('alert')).toContainText('24-hour clock');
-  await expect(field(owner, 'Sunday closes')).toBeFocused();
-  await field(owner, 'Sunday closes').fill('2:00');
-  await expect(owner.getByText('Closes the next day')).toBeVisible();
-  await owner.getByRole('checkbox', { name: 'Friday' }).click();
-  await button(owner, 'Use Sunday’s hours for every open day').click();
-  await button(owner, 'Save changes').click();
-  await expect(button(owner, 'Saved')).toBeVisible();
-
-  const [{ grace_minutes, hours }] = (await venue.staff.rpc('list_branches')).data;
-  expect([grace_minutes, hours.sat, hours.fri]).toEqual([12, ['09:00', '02:00'], undefined]);
-  await field(owner, 'Busy level').fill('3');
-  await button(owner, 'Back').click();
-  await button(owner, 'Leave without saving').click();
-  await expect(button(owner, 'Call next')).toBeVisible();
-});
-
-test('signing in says where the code is, refuses a wrong one, and lasts until signing out', async ({
-  server,
-  newPage,
-}) => {
-  const [{ email }, owner] = [await server.venue(), await newPage()];
-  await owner.goto(`${server.url}/business`);
-  await field(owner, 'Email').fill('owner at example');
-  await button(owner, 'Send code').click();
-  await expect(owner.getByRole('alert')).toContainText('Enter an email address');
-
-  await field(owner, 'Email').fill(email);
-  await button(owner, 'Send code').click();
-  await expect(owner.getByText('is printed in its terminal')).toBeVisible();
-  await field(owner, 'Code').fill('12');
-  await button(owner, 'Sign in').click();
-  await expect(owner.getByRole('alert')).toContainText('That code is wrong or has expired.');
-
-  // The code that was already sent still works after a reload, and after asking again too soon.
-  await owner.reload();
-  await button(owner, 'Use another email').click();
-  await signIn(owner, server, email);
-  await expect(heading(owner, 'Branches')).toBeVisible();
-  await owner.reload();
-  await button(owner, 'Sign out').click();
-  await expect(field(owner, 'Email')).toBeVisible();
 });
 
 test('another business’s console shows nothing', async ({ server, newPage }) => {
@@ -211,14 +160,143 @@ test('the console works by keyboard', async ({ server, newPage }) => {
   await expect(staff.getByRole('radio', { name: 'Closed' })).toBeChecked();
 });
 
-test('saving settings leaves alone what someone else changed', async ({ server, newPage }) => {
+test('a tap shows its effect before the server answers, and a refusal takes it back', async ({ server, newPage }) => {
   const venue = await server.venue();
-  const owner = await openConsole(await newPage(desktop), server, venue);
-  await button(owner, 'Code and settings').click();
-  await field(owner, 'Minutes per guest').fill('12');
-  await venue.here('update_branch', { changes: { grace_minutes: 20 } });
+  await venue.walkIns('Lina', 'Omar');
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  const [waiting, called] = [staff.getByTestId('waiting-ticket'), staff.getByTestId('called-ticket')];
+  const held = new Promise((resolve) => void staff.route('**/rpc/call_next', resolve, { times: 1 }));
 
-  await button(owner, 'Save changes').click();
-  await expect(button(owner, 'Saved')).toBeVisible();
-  expect((await venue.here('get_console')).branch).toMatchObject({ service_minutes: 12, grace_minutes: 20 });
+  await button(staff, 'Call next').click();
+  await expect(called).toContainText(['Lina']);
+  await expect(waiting).toContainText(['Omar']);
+  await expect(button(staff, 'Served')).toHaveAttribute('aria-busy', 'true');
+  await (await held).abort();
+  await expect(waiting).toContainText(['Lina', 'Omar']);
+  await expect(called).toHaveCount(0);
+});
+
+test('two consoles agree, and the one that finds the line empty is told', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina');
+  const first = await openConsole(await newPage(desktop), server, venue);
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await second.route('**/rpc/call_next', async (route) => {
+    await button(first, 'Call next').click();
+    await expect(first.getByText(/^You called/)).toBeVisible();
+    await route.continue();
+  });
+
+  await button(second, 'Call next').click();
+  await expect(second.getByRole('alert')).toContainText('Someone else called the last guest first.');
+  await expect(second.getByText(/^You called/)).toHaveCount(0);
+  await first.getByRole('checkbox', { name: 'Remote joins' }).click();
+  await expect(second.getByRole('checkbox', { name: 'Remote joins' })).not.toBeChecked();
+  await button(second, 'Call again').click();
+  await button(second, 'Served').click();
+  await expect(first.getByTestId('called-ticket')).toHaveCount(0);
+});
+
+test('a row shows the wait against the quote, and staff correct it, find it and undo a mistake', async ({
+  server,
+  clock,
+  newPage,
+}) => {
+  const venue = await server.venue({ service_minutes: 10 });
+  await venue.walkIns('Lnia', 'أحمد');
+  await clock.advance('15 minutes');
+  const staff = await openConsole(await newPage(), server, venue);
+  const waiting = staff.getByTestId('waiting-ticket');
+  await expect(waiting).toContainText(['15 min, over the 10 quoted', '15 of 20 min']);
+
+  await row(staff, /^Lnia/).click();
+  await field(staff, 'Name').fill('Lina');
+  await field(staff, 'Party size').fill('٣');
+  await button(staff, 'Save changes').click();
+  await expect(waiting.first()).toContainText('Lina3 people');
+
+  await row(staff, /^Remove Number 1/).click();
+  await button(staff, 'Undo').click();
+  await expect(waiting).toContainText(['Lina', 'أحمد']);
+  await venue.act('close_ticket', await venue.here('call_next'), { outcome: 'served' });
+
+  await button(staff, 'Find a guest').click();
+  await expect(staff.getByTestId('found-ticket')).toContainText([/Lina.*Served/]);
+  await field(staff, 'Name or number').fill('احمد');
+  await expect(staff.getByTestId('found-ticket')).toContainText([/أحمد.*Waiting/]);
+  await field(staff, 'Name or number').fill('١');
+  await row(staff, /^Bring back Number 1/).click();
+  await expect(waiting).toContainText(['Lina', 'أحمد']);
+});
+
+test('a guest who joins makes a sound, unless it is muted, and a walk-in makes none', async ({ server, newPage }) => {
+  const [venue, staff] = [await server.venue(), await newPage()];
+  const tones = await listenForTones(staff);
+  await openConsole(staff, server, venue);
+  async function tonesAfter(count, arrive) {
+    await arrive();
+    await expect(staff.getByTestId('waiting-ticket')).toHaveCount(count);
+    return tones();
+  }
+  const guestJoins = async () => venue.join(await server.guest());
+
+  expect([await tonesAfter(1, () => venue.walkIns('Lina')), await tonesAfter(2, guestJoins)]).toEqual([0, 1]);
+  await button(staff, 'Mute new guests').click();
+  expect(await tonesAfter(3, guestJoins)).toBe(1);
+});
+
+test('single keys run the line in any layout, but not while typing or when switched off', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar', 'Noor');
+  await venue.here('call_next');
+  const staff = await openConsole(await newPage({ ...desktop, isMobile: false, hasTouch: false }), server, venue);
+  const settled = () => expect(staff.locator('[aria-busy=true]')).toHaveCount(0);
+
+  await staff.keyboard.press('s');
+  await staff.locator('body').dispatchEvent('keydown', { key: 'ى', code: 'KeyN', bubbles: true });
+  await staff.locator('body').dispatchEvent('keyup', { key: 'ى', code: 'KeyN', bubbles: true });
+  await expect(staff.getByText(/^You called: Number 2/)).toBeVisible();
+  await settled();
+  await staff.keyboard.press('s');
+  await expect(staff.getByText(/^Served: Number 2/)).toBeVisible();
+
+  await staff.keyboard.press('f');
+  await field(staff, 'Name or number').pressSequentially('no');
+  await expect(staff.getByTestId('found-ticket')).toContainText(['Noor']);
+  await button(staff, 'Close').click();
+  await staff.getByRole('checkbox', { name: 'Keyboard shortcuts' }).click();
+  await staff.keyboard.press('n');
+  await settled();
+  expect(await calledNumbers(venue)).toEqual([1]);
+});
+
+test('offline, the console says so, keeps its list and disables every action', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar');
+  await venue.here('call_next');
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await staff.context().setOffline(true);
+
+  await expect(staff.getByText('No connection. Actions are off until it’s back.')).toBeVisible();
+  await expect(staff.getByTestId('waiting-ticket')).toContainText(['Omar']);
+  await expect(staff.getByRole('main').getByRole('button', { disabled: false })).toHaveAccessibleName(/new guests/);
+  await expect(staff.getByRole('checkbox', { name: 'Remote joins' })).toBeDisabled();
+  await expect(staff.getByRole('radio', { disabled: false })).toHaveCount(0);
+});
+
+test('a walk-in edited after a lost reply is added once', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const staff = await openConsole(await newPage(), server, venue);
+  await staff.route('**/rpc/add_walk_in', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(staff, 'Add walk-in').click();
+  await button(staff, 'Add to the line').click();
+  await expect(staff.getByRole('alert')).toBeVisible();
+  await field(staff, 'Name (optional)').fill('Lina');
+  await button(staff, 'Add to the line').click();
+  await button(staff, 'Done').click();
+  expect((await venue.here('get_console')).waiting).toHaveLength(1);
 });

@@ -1,0 +1,13 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ListedTicket } from '../api/contract';
+import { isolate, useFormat } from './use-format';
+
+/** Such as "Number 12, Sam". */
+export function useTicketLabel(): (ticket: Pick<ListedTicket, 'number' | 'display_name'>) => string {
+  const { t } = useLingui();
+  const { digits } = useFormat();
+  return (ticket) => {
+    const [number, name] = [digits(ticket.number), ticket.display_name && isolate(ticket.display_name)];
+    return name ? t`Number ${number}, ${name}` : t`Number ${number}`;
+  };
+}

@@ -1,0 +1,264 @@
+import { desktop } from '../test-support/browser.ts';
+import { everyDay } from '../test-support/hours.ts';
+import { newEmail } from '../test-support/server.ts';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  joinUrl,
+  openBranch,
+  openConsole,
+  row,
+  scan,
+  signIn,
+  test,
+  venueUrl,
+} from './fixtures.ts';
+
+const saved = async (venue) => (await venue.here('get_console')).branch;
+
+test('settings name a bad value, ask before they are lost, and save as typed', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const owner = await openConsole(await newPage(desktop), server, venue);
+  await button(owner, 'Code and settings').click();
+
+  await field(owner, 'Minutes to arrive').fill('45');
+  await button(owner, 'Open the console').click();
+  await owner.getByRole('dialog').getByRole('button', { name: 'Save changes' }).click();
+  await expect(field(owner, 'Minutes to arrive')).toHaveAccessibleDescription(
+    'Minutes to arrive must be from 1 to 30.',
+  );
+
+  await field(owner, 'Minutes to arrive').fill('١٢');
+  await owner.getByRole('radio', { name: 'Set hours' }).click();
+  await field(owner, 'Sunday closes').fill('5pm');
+  await button(owner, 'Save changes').click();
+  await expect(owner.getByRole('alert')).toContainText('24-hour clock');
+  await expect(field(owner, 'Sunday closes')).toBeFocused();
+  await field(owner, 'Sunday closes').fill('2:00');
+  await expect(owner.getByText('Closes the next day')).toBeVisible();
+  await owner.getByRole('checkbox', { name: 'Friday' }).click();
+  await button(owner, 'Use Sunday’s hours for every open day').click();
+  await button(owner, 'Save changes').click();
+  await expect(button(owner, 'Saved')).toBeVisible();
+
+  const [{ grace_minutes, hours }] = (await venue.staff.rpc('list_branches')).data;
+  expect([grace_minutes, hours.sat, hours.fri]).toEqual([12, ['09:00', '02:00'], undefined]);
+  await field(owner, 'Busy level').fill('3');
+  await button(owner, 'Back').click();
+  await button(owner, 'Leave without saving').click();
+  await expect(button(owner, 'Call next')).toBeVisible();
+});
+
+test('signing in says where the code is, refuses a wrong one, and lasts until signing out', async ({
+  server,
+  newPage,
+}) => {
+  const [{ email }, owner] = [await server.venue(), await newPage()];
+  await owner.goto(`${server.url}/business`);
+  await field(owner, 'Email').fill('owner at example');
+  await button(owner, 'Send code').click();
+  await expect(owner.getByRole('alert')).toContainText('Enter an email address');
+
+  await field(owner, 'Email').fill(email);
+  await button(owner, 'Send code').click();
+  await expect(owner.getByText('is printed in its terminal')).toBeVisible();
+  await field(owner, 'Code').fill('12');
+  await button(owner, 'Sign in').click();
+  await expect(owner.getByRole('alert')).toContainText('That code is wrong or has expired.');
+
+  // The code that was already sent still works after a reload, and after asking again too soon.
+  await owner.reload();
+  await button(owner, 'Use another email').click();
+  await signIn(owner, server, email);
+  await expect(heading(owner, 'Branches')).toBeVisible();
+  await owner.reload();
+  await button(owner, 'Sign out').click();
+  await expect(field(owner, 'Email')).toBeVisible();
+});
+
+test('saving settings leaves alone what someone else changed', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const owner = await openConsole(await newPage(desktop), server, venue);
+  await button(owner, 'Code and settings').click();
+  await field(owner, 'Minutes per guest').fill('12');
+  await venue.here('update_branch', { changes: { grace_minutes: 20 } });
+
+  await button(owner, 'Save changes').click();
+  await expect(button(owner, 'Saved')).toBeVisible();
+  expect((await venue.here('get_console')).branch).toMatchObject({ service_minutes: 12, grace_minutes: 20 });
+});
+
+test('an owner adds, renames, archives and restores a branch, and the picker follows each line live', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue({ timezone: 'Africa/Cairo' });
+  const owner = await newPage();
+  await owner.goto(`${server.url}/business`);
+  await signIn(owner, server, venue.email);
+  await expect(row(owner, /^Corner Café/)).toContainText('OpenNobody waiting');
+  await venue.walkIns('Lina', 'Omar');
+  await venue.here('set_queue_state', { state: 'paused' });
+  await expect(row(owner, /^Corner Café/)).toContainText('Busy2 waitingPaused');
+
+  await button(owner, 'Add branch').click();
+  await expect(field(owner, 'Time zone')).toHaveValue('Africa/Cairo');
+  await button(owner, 'Add branch').click();
+  await expect(owner.getByRole('alert')).toContainText('at least one language');
+  await field(owner, 'Branch name in English').fill('Nroth');
+  await button(owner, 'Add branch').click();
+  expect(await scan(owner)).toMatch(/\/j\/\w{10}$/);
+  await field(owner, 'Branch name in English').fill('North');
+  await button(owner, 'Save changes').click();
+  await expect(heading(owner, 'North')).toBeVisible();
+
+  await row(owner, 'Archive this branch').click();
+  await button(owner, 'Yes, archive it').click();
+  await expect(heading(owner, 'This branch is archived')).toBeVisible();
+  await button(owner, 'Back').click();
+  await row(owner, /^North.*Archived/).click();
+  await button(owner, 'Restore this branch').click();
+  await button(owner, 'Open the console').click();
+  await expect(heading(owner, 'North')).toBeVisible();
+});
+
+test('a split day and dated exceptions are saved, and guests are told', async ({ server, newPage }) => {
+  const venue = await server.venue({ timezone: 'Asia/Riyadh', hours: everyDay('09:00', '13:00') });
+  const [owner, guest] = [await openBranch(await newPage(), server, venue, 'settings'), await newPage()];
+  await button(owner, 'Add a period to Monday').click();
+  await field(owner, 'Monday opens again').fill('١٦');
+  await field(owner, 'Monday closes again').fill('1:30');
+  await field(owner, 'Time zone').fill('riyadh');
+  await button(owner, 'Save changes').click();
+  await expect(field(owner, 'Time zone')).toHaveValue('Asia/Riyadh');
+  expect((await saved(venue)).hours.mon).toEqual(['09:00', '13:00', '16:00', '01:30']);
+
+  await row(owner, /^Add special hours/).click();
+  await field(owner, 'Occasion (optional)').fill('Eid');
+  await owner.getByLabel('Last day').fill('2031-03-01');
+  await button(owner, 'Save these hours').click();
+  await expect(owner.getByRole('alert')).toContainText('a last day within a year after it');
+  await owner.getByLabel('Last day').fill('2031-03-14');
+  await button(owner, 'Save these hours').click();
+  await expect(row(owner, /^Mar 4 – Mar 14, 2031/)).toContainText(/Eid\s*Closed/);
+
+  await guest.goto(venueUrl(server, venue));
+  await expect(guest.getByText(/It opens Mar 15,? (at )?9:00\sAM/)).toBeVisible();
+  await expect(guest.getByRole('main')).toContainText('Mar 4 – Mar 14, 2031EidClosed');
+  await row(owner, /^Mar 4/).click();
+  await button(owner, 'Remove them').click();
+  await expect(button(guest, 'Join the line')).toBeEnabled();
+});
+
+test('the pin is pasted, taken from the device, moved on the map, and cleared', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const device = {
+    ...desktop,
+    isMobile: false,
+    hasTouch: false,
+    permissions: ['geolocation'],
+    geolocation: { latitude: 30.0444, longitude: 31.2357 },
+  };
+  const owner = await openBranch(await newPage(device), server, venue, 'settings');
+  async function savedPin() {
+    await button(owner, 'Save changes').click();
+    await expect(button(owner, 'Saved')).toBeVisible();
+    const { lat, lng } = await saved(venue);
+    return [lat, lng];
+  }
+
+  await field(owner, 'Latitude').fill('24.7136, 46.6753');
+  expect(await savedPin()).toEqual([24.7136, 46.6753]);
+  await button(owner, 'Use my location').click();
+  await expect(field(owner, 'Latitude')).toHaveValue('30.044400');
+  expect(await savedPin()).toEqual([30.0444, 31.2357]);
+
+  await button(owner, 'Place on the map').click();
+  const map = owner.getByRole('region', { name: 'Map for placing the pin' });
+  await map.dragTo(map, { sourcePosition: { x: 250, y: 100 }, targetPosition: { x: 100, y: 250 }, steps: 5 });
+  await button(owner, 'Put the pin here').click();
+  const [lat, lng] = await savedPin();
+  // Dragged to the south-west, so the pin is now a little to the north-east.
+  expect([lat - 30.0444, lng - 31.2357].map((moved) => (moved > 0 && moved < 0.05 ? 'a little' : moved))).toEqual([
+    'a little',
+    'a little',
+  ]);
+
+  await field(owner, 'Longitude').fill('');
+  await button(owner, 'Save changes').click();
+  await expect(owner.getByRole('alert')).toContainText('both a latitude and a longitude');
+  await field(owner, 'Latitude').fill('');
+  expect(await savedPin()).toEqual([null, null]);
+});
+
+test('replacing the code changes the poster, and the old one stops working', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  const [owner, guest] = [await openBranch(await newPage(), server, venue, 'settings'), await newPage()];
+  await row(owner, 'Replace the code').click();
+  await button(owner, 'Yes, replace it').click();
+  await expect(owner.getByRole('dialog')).toHaveCount(0);
+
+  await guest.goto(joinUrl(server, venue));
+  await expect(guest.getByText('This code isn’t in use.')).toBeVisible();
+  await guest.goto(await scan(owner));
+  await expect(button(guest, 'Take my place')).toBeEnabled();
+});
+
+test('check 12: an invited person sees only that branch, is promoted, and is out the moment they are removed', async ({
+  server,
+  newPage,
+}) => {
+  const venue = await server.venue({ name: 'South' });
+  await venue.staff.rpc('add_branch', { business_id: venue.branch.business_id, branch: { name: 'North' } });
+  await venue.walkIns('Lina');
+  const [owner, clerk, email] = [
+    await openBranch(await newPage(), server, venue, 'staff'),
+    await newPage(),
+    newEmail(),
+  ];
+  async function invite(typed) {
+    await field(owner, 'Their email').fill(typed);
+    await button(owner, 'Invite').click();
+  }
+  await invite(venue.email.toUpperCase());
+  await expect(owner.getByRole('alert')).toHaveText('That person already works here.');
+  await invite('mistake@example.com');
+  await row(owner, /^mistake@/).click();
+  await button(owner, 'Yes, withdraw it').click();
+  await invite(` ${email.toUpperCase()}`);
+  await expect(row(owner, /if they sign in by/)).toContainText([email]);
+  await expect(row(owner, venue.email)).toHaveCount(0);
+
+  await clerk.goto(`${server.url}/business`);
+  await signIn(clerk, server, email);
+  await expect(row(clerk, /waiting/)).toHaveText([/^South/]);
+  await expect(button(clerk, 'Add branch')).toHaveCount(0);
+  await clerk.goto(`${server.url}/business/${venue.branch.id}/reports`);
+  await expect(clerk.getByText('Your account can’t do this.')).toBeVisible();
+
+  await owner.reload();
+  await row(owner, email).click();
+  await owner.getByRole('dialog').getByRole('radio', { name: 'Owner' }).click();
+  await button(owner, 'Save changes').click();
+  await expect(row(owner, email)).toContainText('Owner');
+  await clerk.reload();
+  await expect(clerk.getByRole('group', { name: 'Joined' })).toContainText('1');
+
+  await clerk.goto(`${server.url}/business/${venue.branch.id}`);
+  await expect(clerk.getByText('Lina')).toBeVisible();
+  await row(owner, email).click();
+  await button(owner, 'Remove from this branch').click();
+  await expect(clerk.getByText('Your account can’t do this.')).toBeVisible();
+  await expect(clerk.getByText('Lina')).toHaveCount(0);
+});
+
+test('another business’s owner sees none of a branch’s screens', async ({ server, newPage }) => {
+  const [venue, other, outsider] = [await server.venue({ name: 'Private' }), await server.venue(), await newPage()];
+  await openBranch(outsider, server, other, 'staff');
+  for (const part of ['settings', 'staff', 'reports', 'add-branch']) {
+    await outsider.goto(`${server.url}/business/${venue.branch.id}/${part}`);
+    await expect(outsider.getByText('Your account can’t do this.')).toBeVisible();
+  }
+});
