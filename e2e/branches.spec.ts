@@ -144,6 +144,12 @@ test('a split day and dated exceptions are saved, and guests are told', async ({
   await button(owner, 'Save these hours').click();
   await expect(row(owner, /^Mar 4 – Mar 14, 2031/)).toContainText(/Eid\s*Closed/);
 
+  await row(owner, /^Add special hours/).click();
+  await owner.getByLabel('Last day').fill('2031-03-14');
+  await button(owner, 'Save these hours').click();
+  await expect(owner.getByRole('alert')).toContainText('already have special hours');
+  await button(owner, 'Close').click();
+
   await guest.goto(venueUrl(server, venue));
   await expect(guest.getByText(/It opens Mar 15,? (at )?9:00\sAM/)).toBeVisible();
   await expect(guest.getByRole('main')).toContainText('Mar 4 – Mar 14, 2031EidClosed');

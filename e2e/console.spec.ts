@@ -212,12 +212,12 @@ test('a row shows the wait against the quote, and staff correct it, find it and 
 
   await row(staff, /^Lnia/).click();
   await field(staff, 'Name').fill('Lina');
-  await field(staff, 'Party size').fill('٣');
+  await venue.act('correct_ticket', (await venue.here('get_console')).waiting[0], { changes: { party_size: 3 } });
   await button(staff, 'Save changes').click();
   await expect(waiting.first()).toContainText('Lina3 people');
 
   await row(staff, /^Remove Number 1/).click();
-  await button(staff, 'Undo').click();
+  await button(staff, 'Back in line').click();
   await expect(waiting).toContainText(['Lina', 'أحمد']);
   await venue.act('close_ticket', await venue.here('call_next'), { outcome: 'served' });
 
@@ -299,4 +299,69 @@ test('a walk-in edited after a lost reply is added once', async ({ server, newPa
   await button(staff, 'Add to the line').click();
   await button(staff, 'Done').click();
   expect((await venue.here('get_console')).waiting).toHaveLength(1);
+});
+
+test('a double tap that closes a sheet does nothing to the guest beneath', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina');
+  await venue.here('call_next');
+  const staff = await openConsole(await newPage(), server, venue);
+  await button(staff, 'Add walk-in').click();
+  await button(staff, 'Close').click({ trial: true });
+
+  const takesTheSecondTap = await button(staff, 'Close').evaluate(async (close) => {
+    close.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    const noShow = document.querySelector('[aria-label=No-show]');
+    const { x, y, width, height } = noShow.getBoundingClientRect();
+    return [
+      document.querySelector('[aria-modal]') === null,
+      noShow.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
+    ];
+  });
+  expect(takesTheSecondTap).toEqual([true, false]);
+  await button(staff, 'No-show').click();
+  await expect(staff.getByTestId('missed-ticket')).toHaveCount(1);
+});
+
+test('the footer and the keys never act on an earlier guest, or on a colleague’s', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar');
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await button(staff, 'Call next').click();
+  await button(staff, 'Served').click();
+  await expect(button(staff, 'Back in line')).toBeVisible();
+
+  const held = new Promise((resolve) => void staff.route('**/rpc/call_next', resolve, { times: 1 }));
+  await button(staff, 'Call next').click();
+  await expect(button(staff, 'Back in line')).toHaveCount(0);
+  await (await held).continue();
+  await expect(staff.getByText(/^You called: Number 2/)).toBeVisible();
+
+  await venue.act('skip_ticket', (await venue.here('get_console')).called[0]);
+  await expect(staff.getByTestId('waiting-ticket')).toHaveCount(1);
+  await venue.here('call_next');
+  await expect(button(staff, 'No-show')).toHaveAttribute('aria-busy', 'false');
+  await expect(staff.getByText(/^You called/)).toHaveCount(0);
+  await staff.keyboard.press('x');
+  await expect(staff.getByTestId('called-ticket')).toHaveCount(1);
+});
+
+test('two failures are both shown, and Call next works after a lost call was skipped', async ({ server, newPage }) => {
+  const venue = await server.venue();
+  await venue.walkIns('Lina', 'Omar', 'Noor');
+  await Promise.all([venue.here('call_next'), venue.here('call_next')]);
+  const staff = await openConsole(await newPage(desktop), server, venue);
+  await staff.route('**/rpc/mark_arrived', (route) => route.abort());
+  await button(staff, 'Arrived').first().click();
+  await button(staff, 'Arrived').last().click();
+  await expect(staff.getByRole('alert')).toContainText(['Lina', 'Omar']);
+
+  await staff.route('**/rpc/call_next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(staff, 'Call next').click();
+  await expect(staff.getByRole('timer')).toHaveCount(3);
+  await venue.act('skip_ticket', (await venue.here('get_console')).called[2]);
+  await expect(staff.getByTestId('waiting-ticket')).toHaveCount(1);
+  await button(staff, 'Call next').click();
+  await expect.poll(() => calledNumbers(venue)).toEqual([1, 2, 3]);
 });

@@ -60,5 +60,6 @@ test('an owner signs in, sets up, sees the code, calls and serves', async () => 
   await tap('Call next');
   await tap('Served');
   await waitFor(() => expect(screen.queryByText('Lina')).toBeNull());
+  await screen.findByText(/^Served: Number 1/);
   expect((await guest.rpc('get_ticket', { ticket_id: ticket.id })).data.state).toBe('served');
 });

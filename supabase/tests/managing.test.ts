@@ -83,6 +83,11 @@ describe('special hours', () => {
     expect(await refusalOf(venue.join())).toBe(status === 'open' ? 'accepted' : 'queue_closed');
   });
 
+  test('the branch’s today is by its own clock', async () => {
+    await clock.set('2027-01-05T22:30Z');
+    expect((await newVenue({ timezone: 'Asia/Riyadh' })).branch.today).toBe('2027-01-06');
+  });
+
   test('guests are told of those that are near, and when a long closure ends', async () => {
     const works = { name: 'Works', from: '2027-01-04', to: '2027-01-31' };
     const venue = await newVenue({ ...week, special_hours: [ramadan, works, { from: '2027-01-01' }] });

@@ -66,6 +66,7 @@ export const refusalSentences: Record<string, MessageDescriptor> = {
   invalid_location: msg`Enter both a latitude and a longitude, such as 24.7136 and 46.6753.`,
   location_unavailable: msg`This device didn’t give its location. Allow it, or type the coordinates.`,
   invalid_dates: msg`Choose a first day, and a last day within a year after it.`,
+  special_hours_exist: msg`Those dates already have special hours. Change those instead.`,
   too_many_special_hours: msg`There can be 50 sets of special hours. Remove an old one first.`,
   branch_archived: msg`This branch is archived.`,
   already_staff: msg`That person already works here.`,

@@ -64,6 +64,7 @@ export const branch = v.strictObject({
   business_name: text,
   owns_business: v.boolean(),
   role,
+  today: text,
   archived: v.boolean(),
   special_hours: v.array(specialHours),
   service_minutes: count,

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CalendarPlus } from 'lucide';
 import { type ReactElement, useState } from 'react';
 import type { Branch, SpecialHours } from '../../api/contract';
+import { Refusal } from '../../api/refusal';
 import { rpc } from '../../api/rpc';
 import { useFormat } from '../../i18n/use-format';
 import { useHoursWords } from '../../i18n/use-hours-words';
@@ -20,6 +21,8 @@ import { useRequest } from '../../ui/use-request';
 import { type FieldBinding, useRequestForm } from '../../ui/use-request-form';
 import { DayTimes } from './day-times';
 import { useKeepBranch } from './use-branches';
+
+const sameDates = (one: SpecialHours, other?: SpecialHours): boolean => one.from === other?.from && one.to === other.to;
 
 function DateField({ label, value, onChangeText }: FieldBinding & { label: string }): ReactElement {
   const { day } = useFormat();
@@ -52,14 +55,14 @@ interface SheetProps {
 function SpecialHoursSheet({ branch, entry, onClose }: SheetProps): ReactElement {
   const { t } = useLingui();
   const keepBranch = useKeepBranch();
-  const today = branch.server_time.slice(0, 10);
+  const { today } = branch;
 
   /** The list is read afresh, so that another owner's entries are not lost. */
   async function save(...replacement: SpecialHours[]): Promise<void> {
     const latest = (await rpc('list_branches', {})).find(({ id }) => id === branch.id) ?? branch;
-    const isReplaced = ({ from, to }: SpecialHours): boolean =>
-      [entry, ...replacement].some((each) => each?.from === from && each.to === to);
-    const special_hours = [...latest.special_hours.filter((each) => !isReplaced(each)), ...replacement];
+    const others = latest.special_hours.filter((each) => !sameDates(each, entry));
+    if (others.some((each) => sameDates(each, replacement[0]))) throw new Refusal('special_hours_exist');
+    const special_hours = [...others, ...replacement];
     keepBranch(await rpc('update_branch', { branch_id: branch.id, changes: { special_hours } }));
     onClose();
   }
@@ -67,7 +70,13 @@ function SpecialHoursSheet({ branch, entry, onClose }: SheetProps): ReactElement
   const removal = useRequest(save);
   const form = useRequestForm({
     defaults: { from: today, to: today, times: [] as string[], keep_days_off: true, ...entry, name: entry?.name ?? '' },
-    fieldOf: { name_too_long: 'name', invalid_dates: 'to', invalid_hours: 'times', overlapping_hours: 'times' },
+    fieldOf: {
+      name_too_long: 'name',
+      invalid_dates: 'to',
+      special_hours_exist: 'to',
+      invalid_hours: 'times',
+      overlapping_hours: 'times',
+    },
     send: (values) => save({ ...values, keep_days_off: values.keep_days_off && values.from !== values.to }),
   });
   const [from, to, times, daysOff] = [

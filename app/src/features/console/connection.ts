@@ -10,7 +10,7 @@ import { type Queue, readQueue } from './read-queue';
 export type ConsoleNews =
   | { type: 'read'; queue: Queue }
   | { type: 'readFailed'; code: string }
-  | { type: 'handled'; ticket: Ticket }
+  | { type: 'handled'; command: Command; ticket: Ticket }
   | { type: 'commandFailed'; command: Command; code: string }
   | { type: 'commandSettled'; command: Command };
 
@@ -34,7 +34,7 @@ export const connection = fromCallback<Request, { branchId: string }>(({ input: 
     try {
       const reply = await rpc(command.name, command.args);
       if (!reply) throw new Refusal('nobody_left');
-      if ('state' in reply) report({ type: 'handled', ticket: reply });
+      if ('state' in reply) report({ type: 'handled', command, ticket: reply });
       // Its buttons stay held until the list shows what it did.
       if (!queue || reply.version > queue.version) await refresh();
     } catch (error) {

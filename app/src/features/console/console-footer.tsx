@@ -4,7 +4,6 @@ import { type ReactElement, useContext } from 'react';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
-import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { CommandButton, ConsoleActor } from './command-button';
 import { LastHandled, Trouble } from './console-notices';
 import { OpenSheetContext } from './open-sheet';
@@ -13,17 +12,16 @@ import type { Queue } from './read-queue';
 const height = 72;
 
 /** Notices grow upwards from it, so Call next never moves. */
-export function ConsoleFooter({ queue, isCovered }: { queue: Queue; isCovered: boolean }): ReactElement {
+export function ConsoleFooter({ queue, wasJustUncovered }: { queue: Queue; wasJustUncovered: boolean }): ReactElement {
   const { t } = useLingui();
   const isLive = ConsoleActor.useSelector((state) => state.matches('live'));
   const openSheet = useContext(OpenSheetContext);
-  const wasJustUncovered = useDoubleTapGuard(isCovered);
   const branchId = queue.branch.id;
 
   return (
     <>
       <Trouble queue={queue} />
-      <LastHandled queue={queue} />
+      <LastHandled held={wasJustUncovered} />
       <Row>
         <CommandButton
           large

@@ -1,5 +1,5 @@
 import { assign, enqueueActions, sendTo, setup } from 'xstate';
-import type { Ticket } from '../../api/contract';
+import type { ListedTicket, Ticket } from '../../api/contract';
 import { isConnectionProblem } from '../../api/refusal';
 import { newRequestId } from '../../api/request-id';
 import { doubleTapMs } from '../../ui/use-double-tap-guard';
@@ -7,6 +7,13 @@ import { type Command, commandOn, subjectOf } from './commands';
 import { connection, type ConsoleNews } from './connection';
 import { foresee } from './foresee';
 import type { Queue } from './read-queue';
+
+export interface Failure {
+  command: Command;
+  code: string;
+  /** For Call next: the guest at whom it was aimed has since been seen to leave the line. */
+  isOvertaken?: boolean;
+}
 
 interface Context {
   branchId: string;
@@ -17,12 +24,16 @@ interface Context {
   /** Why the last read failed. */
   problem?: string;
   underWay: Command[];
-  failure?: Extract<ConsoleNews, { type: 'commandFailed' }>;
-  /** The ticket that this console last called or ended. */
-  lastHandled?: Ticket;
+  failures: Failure[];
+  /** The last tap that moved a guest, and their ticket once the server has answered it. */
+  lastMove?: { command: Command; ticket?: Ticket };
 }
 
-type Event = ConsoleNews | { type: 'act'; command: Command } | { type: 'refresh' | 'dismiss' | 'rowsMoved' };
+type Event =
+  | ConsoleNews
+  | { type: 'act'; command: Command }
+  | { type: 'dismiss'; command: Command }
+  | { type: 'refresh' | 'rowsMoved' };
 
 /** A guest joining at the back moves nobody's row. */
 function movesRows(before: Queue | undefined, after: Queue | undefined): boolean {
@@ -36,26 +47,51 @@ function movesRows(before: Queue | undefined, after: Queue | undefined): boolean
 }
 
 /** Until the list shows that a lost Call next went through, tapping it again is the same request. */
-function readyToSend(command: Command, { failure, queue }: Context): Command {
+function readyToSend(command: Command, { failures, queue }: Context): Command {
   const nextInLine = command.name === 'call_next' ? queue?.waiting[0]?.id : undefined;
-  const lostCall = nextInLine && failure?.command.nextInLine === nextInLine ? failure.command : undefined;
+  const lostCall = nextInLine
+    ? failures.find((lost) => lost.command.nextInLine === nextInLine && !lost.isOvertaken)?.command
+    : undefined;
   const { args, ...rest } = lostCall ?? command;
   return { nextInLine, ...rest, args: { request_id: newRequestId(), ...args } } as Command;
+}
+
+function afterRead(failures: Failure[], { waiting }: Queue): Failure[] {
+  return failures.map((failure) => {
+    const { nextInLine } = failure.command;
+    return nextInLine && !waiting.some(({ id }) => id === nextInLine) ? { ...failure, isOvertaken: true } : failure;
+  });
+}
+
+const movesNobody: Command['name'][] = ['mark_arrived', 'set_queue_state', 'update_branch'];
+
+/** The guest whom this console called last, while that very call still stands. */
+export function ownCall({ lastMove, queue }: Context): ListedTicket | undefined {
+  const called = lastMove?.ticket?.state === 'called' ? lastMove.ticket : undefined;
+  return called && queue?.called.find(({ id, called_at }) => id === called.id && called_at === called.called_at);
 }
 
 export const consoleMachine = setup({
   types: { context: {} as Context, events: {} as Event, input: {} as { branchId: string } },
   actors: { connection },
   actions: {
-    learn: assign(({ event }) => (event.type === 'read' ? { confirmed: event.queue, problem: undefined } : {})),
-    draw: enqueueActions(({ context: { confirmed, underWay, failure, queue: before }, enqueue }) => {
-      const queue = confirmed && underWay.filter((command) => command !== failure?.command).reduce(foresee, confirmed);
+    learn: assign(({ context, event }) =>
+      event.type === 'read'
+        ? { confirmed: event.queue, problem: undefined, failures: afterRead(context.failures, event.queue) }
+        : {},
+    ),
+    draw: enqueueActions(({ context: { confirmed, underWay, failures, queue: before }, enqueue }) => {
+      const queue =
+        confirmed &&
+        underWay
+          .filter((command) => !failures.some((failure) => failure.command === command))
+          .reduce(foresee, confirmed);
       enqueue.assign({ queue });
       if (movesRows(before, queue)) enqueue.raise({ type: 'rowsMoved' });
     }),
   },
 }).createMachine({
-  context: ({ input }) => ({ branchId: input.branchId, underWay: [] }),
+  context: ({ input }) => ({ branchId: input.branchId, underWay: [], failures: [] }),
   invoke: { id: 'connection', src: 'connection', input: ({ context }) => context },
   initial: 'loading',
   on: {
@@ -70,15 +106,22 @@ export const consoleMachine = setup({
       { target: '.refused', actions: [assign({ problem: ({ event }) => event.code, confirmed: undefined }), 'draw'] },
     ],
     refresh: { actions: sendTo('connection', { type: 'refresh' }) },
-    handled: { actions: assign({ lastHandled: ({ event }) => event.ticket }) },
-    commandFailed: { actions: [assign({ failure: ({ event }) => event }), 'draw'] },
+    handled: {
+      guard: ({ context, event }) => event.command === context.lastMove?.command,
+      actions: assign({ lastMove: ({ event }) => event }),
+    },
+    commandFailed: { actions: [assign({ failures: ({ context, event }) => [...context.failures, event] }), 'draw'] },
     commandSettled: {
       actions: [
         assign({ underWay: ({ context, event }) => context.underWay.filter((command) => command !== event.command) }),
         'draw',
       ],
     },
-    dismiss: { actions: assign({ failure: undefined }) },
+    dismiss: {
+      actions: assign({
+        failures: ({ context, event }) => context.failures.filter(({ command }) => command !== event.command),
+      }),
+    },
   },
   states: {
     loading: {},
@@ -90,12 +133,16 @@ export const consoleMachine = setup({
         act: {
           guard: ({ context, event }) => !commandOn(subjectOf(event.command), context.underWay),
           actions: enqueueActions(({ context, event, enqueue }) => {
-            const { failure, underWay } = context;
+            const { failures, underWay, lastMove } = context;
             const command = readyToSend(event.command, context);
             // What may not have happened to another guest stays on show.
-            const stillMatters =
-              failure && isConnectionProblem(failure.code) && subjectOf(failure.command) !== subjectOf(command);
-            enqueue.assign({ underWay: [...underWay, command], failure: stillMatters ? failure : undefined });
+            const stillMatters = (failure: Failure): boolean =>
+              isConnectionProblem(failure.code) && subjectOf(failure.command) !== subjectOf(command);
+            enqueue.assign({
+              underWay: [...underWay, command],
+              failures: failures.filter(stillMatters),
+              lastMove: movesNobody.includes(command.name) ? lastMove : { command },
+            });
             enqueue.sendTo('connection', { type: 'run', command });
             enqueue('draw');
           }),

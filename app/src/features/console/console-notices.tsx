@@ -11,19 +11,14 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { CommandButton, ConsoleActor } from './command-button';
-import { ticketOf } from './commands';
+import { subjectOf, ticketOf } from './commands';
+import { type Failure, ownCall } from './console-machine';
 import type { Queue } from './read-queue';
 
-export function Trouble({ queue }: { queue: Queue }): ReactNode {
+function FailureNotice({ queue, failure }: { queue: Queue; failure: Failure }): ReactNode {
   const { t } = useLingui();
   const [labelOf, sentence] = [useTicketLabel(), useRefusalSentence()];
   const actor = ConsoleActor.useActorRef();
-  const isOffline = ConsoleActor.useSelector((state) => state.matches('offline'));
-  const failure = ConsoleActor.useSelector(({ context }) => context.failure);
-
-  if (isOffline)
-    return <Notice tone="warning" icon={WifiOff}>{t`No connection. Actions are off until it’s back.`}</Notice>;
-  if (!failure) return null;
 
   const ticket = [...queue.called, ...queue.missed, ...queue.waiting].find(
     ({ id }) => id === ticketOf(failure.command),
@@ -33,7 +28,13 @@ export function Trouble({ queue }: { queue: Queue }): ReactNode {
       {isConnectionProblem(failure.code) && (
         <CommandButton kind="plain" iconOnly icon={RotateCw} label={t`Try again`} command={failure.command} />
       )}
-      <Button kind="quiet" iconOnly icon={X} label={t`Close`} onPress={() => actor.send({ type: 'dismiss' })} />
+      <Button
+        kind="quiet"
+        iconOnly
+        icon={X}
+        label={t`Close`}
+        onPress={() => actor.send({ type: 'dismiss', command: failure.command })}
+      />
     </Row>
   );
   return (
@@ -43,13 +44,27 @@ export function Trouble({ queue }: { queue: Queue }): ReactNode {
   );
 }
 
+export function Trouble({ queue }: { queue: Queue }): ReactNode {
+  const { t } = useLingui();
+  const isOffline = ConsoleActor.useSelector((state) => state.matches('offline'));
+  const failures = ConsoleActor.useSelector(({ context }) => context.failures);
+
+  if (isOffline)
+    return <Notice tone="warning" icon={WifiOff}>{t`No connection. Actions are off until it’s back.`}</Notice>;
+  // Any more would cover the list. They show as these are dealt with.
+  return failures
+    .slice(-2)
+    .map((failure) => <FailureNotice key={subjectOf(failure.command)} queue={queue} failure={failure} />);
+}
+
 const undoOfferMs = 15_000;
 
-/** Who to call out for, since their card may be off the screen. After an ending, the way to take it back. */
-export function LastHandled({ queue }: { queue: Queue }): ReactNode {
+/** Who to call out for, since their card may be off the screen. After an ending, the way to put them back in line. */
+export function LastHandled({ held }: { held: boolean }): ReactNode {
   const { t } = useLingui();
   const labelOf = useTicketLabel();
-  const ticket = ConsoleActor.useSelector(({ context }) => context.lastHandled);
+  const ticket = ConsoleActor.useSelector(({ context }) => context.lastMove?.ticket);
+  const isOwnCall = ConsoleActor.useSelector(({ context }) => ownCall(context) !== undefined);
   const [lapsed, setLapsed] = useState<Ticket>();
   useEffect(() => {
     const timer = setTimeout(() => setLapsed(ticket), undoOfferMs);
@@ -63,7 +78,7 @@ export function LastHandled({ queue }: { queue: Queue }): ReactNode {
     removed: t`Removed: ${guest}`,
   };
   const ending = ticket && ticket !== lapsed && endings[ticket.state];
-  const words = ending || (queue.called.some(({ id }) => id === ticket?.id) && t`You called: ${guest}`);
+  const words = ending || (isOwnCall && t`You called: ${guest}`);
   useAnnouncement(words);
 
   return (
@@ -82,7 +97,8 @@ export function LastHandled({ queue }: { queue: Queue }): ReactNode {
         <CommandButton
           kind="quiet"
           icon={Undo2}
-          label={t`Undo`}
+          label={t`Back in line`}
+          held={held}
           command={{ name: 'bring_back', args: { ticket_id: ticket.id } }}
         />
       )}

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { useTwoColumns } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { useArrivalSound } from './arrival-sound';
 import { CalledList } from './called-list';
 import { ConsoleActor } from './command-button';
@@ -69,6 +70,8 @@ function Console({ queue, onSettings, onReports }: Ways & { queue: Queue }): Rea
   const { venueName } = useFormat();
   const twoColumns = useTwoColumns();
   const [sheet, setSheet] = useState<ConsoleSheet>();
+  // The second half of a double tap that closed a sheet would land on some guest's row.
+  const wasJustUncovered = useDoubleTapGuard(sheet !== undefined);
   useArrivalSound(queue);
   useConsoleShortcuts(queue, setSheet);
 
@@ -88,9 +91,11 @@ function Console({ queue, onSettings, onReports }: Ways & { queue: Queue }): Rea
         fixed
         title={venueName(queue.branch)}
         actions={actions}
-        footer={<ConsoleFooter queue={queue} isCovered={sheet !== undefined} />}
+        footer={<ConsoleFooter queue={queue} wasJustUncovered={wasJustUncovered} />}
       >
-        <Lists queue={queue} />
+        <Column fill gap="lg" style={wasJustUncovered && { pointerEvents: 'none' }}>
+          <Lists queue={queue} />
+        </Column>
         <ConsoleSheets sheet={sheet} branchId={queue.branch.id} onClose={() => setSheet(undefined)} />
       </Screen>
     </OpenSheetContext.Provider>

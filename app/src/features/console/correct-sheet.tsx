@@ -16,11 +16,16 @@ export function CorrectSheet({ ticket, onClose }: { ticket: ListedTicket; onClos
   const actor = ConsoleActor.useActorRef();
   const number = useFormat().digits(ticket.number);
 
+  const shown = { display_name: ticket.display_name ?? '', party_size: String(ticket.party_size) };
   const form = useRequestForm({
-    defaults: { display_name: ticket.display_name ?? '', party_size: String(ticket.party_size) },
+    defaults: shown,
     check: ({ party_size }) => checkPartySize(party_size),
     fieldOf: { name_required: 'display_name', name_too_long: 'display_name', invalid_party_size: 'party_size' },
-    send: async (changes, request_id) => {
+    send: async (values, request_id) => {
+      // Only what was changed, so that a colleague's correction of the other field stands.
+      const changes = Object.fromEntries(
+        Object.entries(values).filter(([name, value]) => value !== shown[name as keyof typeof shown]),
+      );
       await rpc('correct_ticket', { ticket_id: ticket.id, changes, request_id });
       actor.send({ type: 'refresh' });
       onClose();

@@ -11,22 +11,19 @@ import { space } from '../../ui/tokens';
 import { useCached } from '../../ui/use-cached';
 import { ConsoleActor } from './command-button';
 import type { Command } from './commands';
+import { ownCall } from './console-machine';
 import type { ConsoleSheet } from './open-sheet';
 import type { Queue } from './read-queue';
 
 /** Someone who dictates may need single keys to do nothing. */
 const switchedOff = cached<true>('shortcuts-off');
 
-export function useConsoleShortcuts(
-  { branch, waiting, called }: Queue,
-  openSheet: (sheet: ConsoleSheet) => void,
-): void {
+export function useConsoleShortcuts({ branch, waiting }: Queue, openSheet: (sheet: ConsoleSheet) => void): void {
   const actor = ConsoleActor.useActorRef();
-  const lastId = ConsoleActor.useSelector(({ context }) => context.lastHandled?.id);
   const isOn = !useCached(switchedOff);
   const act = (command: Command): void => actor.send({ type: 'act', command });
   // Only the guest whom this console called, so that a key never ends another clerk's.
-  const mine = called.find(({ id }) => id === lastId);
+  const mine = ConsoleActor.useSelector(({ context }) => ownCall(context));
   const args = { ticket_id: mine?.id ?? '' };
 
   useShortcuts(

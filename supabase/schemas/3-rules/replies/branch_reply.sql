@@ -12,6 +12,7 @@ begin
     'business_name', business.name,
     'owns_business', business.owner_id = auth.uid(),
     'role', private.role_at(branch.id),
+    'today', private.service_day(branch, private.now()),
     'archived', branch.archived_at is not null,
     'special_hours', branch.special_hours,
     'service_minutes', branch.service_minutes,
