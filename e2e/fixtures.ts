@@ -19,14 +19,23 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  server: [
-    async ({ radar }, provide) => {
-      const server = await startServer({ args: radar.flags });
-      await provide(server);
-      await server.remove();
+  running: [
+    async ({}, provide) => {
+      const running = { file: undefined, server: undefined };
+      await provide(running);
+      await running.server?.remove();
     },
     { scope: 'worker' },
   ],
+
+  // One for each file. More tests than that would meet the limit on sign-in codes from one address.
+  server: async ({ running, radar }, provide, { file }) => {
+    if (running.file !== file) {
+      await running.server?.remove();
+      Object.assign(running, { file, server: await startServer({ args: radar.flags }) });
+    }
+    await provide(running.server);
+  },
 
   // Mid-morning, so that no test meets midnight. The browsers' clocks are then far from the server's.
   clock: [

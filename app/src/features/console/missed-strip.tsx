@@ -5,6 +5,7 @@ import type { ListedTicket } from '../../api/contract';
 import { useFormat } from '../../i18n/use-format';
 import { Card, Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useTwoColumns } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { CommandButton } from './command-button';
 import { ListHeading } from './list-parts';
@@ -16,7 +17,7 @@ function MissedCard({ ticket }: { ticket: ListedTicket }): ReactElement {
 
   return (
     <Card testID="missed-ticket" gap="xs" style={{ flexDirection: 'row', alignItems: 'center', padding: space.sm }}>
-      <Column style={{ width: 84, paddingStart: space.sm }}>
+      <Column style={{ flexGrow: 1, width: 84, paddingStart: space.sm }}>
         <Text variant="label">{useFormat().digits(ticket.number)}</Text>
         <Text variant="caption" ink="muted" numberOfLines={1}>
           {ticket.display_name ?? t`Walk-in`}
@@ -35,12 +36,14 @@ function MissedCard({ ticket }: { ticket: ListedTicket }): ReactElement {
 /** The last hour's no-shows. Many did come, and nobody tapped Arrived. */
 export function MissedStrip({ queue: { missed } }: { queue: Queue }): ReactNode {
   const { t } = useLingui();
+  const hasRoom = useTwoColumns();
   if (missed.length === 0) return null;
 
   return (
     <Column gap="sm">
       <ListHeading count={missed.length}>{t`Missed`}</ListHeading>
-      <ScrollView horizontal contentContainerStyle={{ gap: space.sm }}>
+      {/* A mouse cannot easily scroll sideways. */}
+      <ScrollView horizontal={!hasRoom} scrollEnabled={!hasRoom} contentContainerStyle={{ gap: space.sm }}>
         {missed.map((ticket) => (
           <MissedCard key={ticket.id} ticket={ticket} />
         ))}

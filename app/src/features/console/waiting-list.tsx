@@ -17,17 +17,12 @@ const WaitingRow = memo(function WaitingRow({ ticket }: { ticket: ListedTicket }
   const { t } = useLingui();
   const minutes = useMinutesSince(Date.parse(ticket.joined_at));
   const { digits } = useFormat();
+  // The words never change with the wait, or a row could grow under a finger.
   const [waited, quoted] = [digits(minutes), digits(ticket.quoted_minutes)];
-  const isLate = minutes > ticket.quoted_minutes;
-  const inTime = minutes === 0 ? t`new, quoted ${quoted} min` : t`${waited} of ${quoted} min`;
 
   return (
     <Card testID="waiting-ticket" style={{ padding: space.md, marginTop: space.sm }}>
-      <TicketSummary
-        ticket={ticket}
-        isLate={isLate}
-        detail={isLate ? t`${waited} min, over the ${quoted} quoted` : inTime}
-      >
+      <TicketSummary ticket={ticket} isLate={minutes > ticket.quoted_minutes} detail={t`${waited} of ${quoted} min`}>
         <CallButton ticket={ticket} />
         <RemoveButton ticket={ticket} />
       </TicketSummary>
