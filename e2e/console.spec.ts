@@ -2,6 +2,7 @@ import { desktop } from '../test-support/browser.ts';
 import { newEmail } from '../test-support/server.ts';
 import {
   button,
+  calledNumbers,
   expect,
   field,
   heading,
@@ -13,45 +14,6 @@ import {
   signIn,
   test,
 } from './fixtures.ts';
-
-const calledNumbers = async (venue) => (await venue.here('get_console')).called.map((ticket) => ticket.number);
-
-test('a double tap on Call next calls one guest, and the button does not move', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar', 'Noor');
-  const staff = await openConsole(await newPage(), server, venue);
-  const before = await button(staff, 'Call next').boundingBox();
-
-  await button(staff, 'Call next').dblclick();
-  await expect(staff.getByTestId('called-ticket')).toContainText('Lina');
-  await expect(button(staff, 'Call next')).toHaveAttribute('aria-busy', 'false');
-  await expect(staff.getByText(/^You called: Number 1/)).toBeVisible();
-  expect(await calledNumbers(venue)).toEqual([1]);
-  expect(await button(staff, 'Call next').boundingBox()).toEqual(before);
-});
-
-test('a call whose reply is lost can be retried, and calls nobody else', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  const staff = await openConsole(await newPage(), server, venue);
-  await staff.route('**/rpc/call_next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-
-  await button(staff, 'Call next').click();
-  await Promise.all([staff.waitForResponse('**/rpc/call_next'), button(staff, 'Try again').click()]);
-  await expect(staff.getByRole('alert')).toHaveCount(0);
-  expect(await calledNumbers(venue)).toEqual([1]);
-});
-
-test('the loser of a race is told what happened', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina');
-  const staff = await openConsole(await newPage(), server, venue);
-  await staff.route('**/rpc/call_ticket', (route) => venue.here('call_next').then(() => route.continue()));
-
-  await staff.getByRole('button', { name: /^Call Number 1/ }).click();
-  await expect(staff.getByRole('alert')).toHaveText(/^Number 1, .Lina.: Someone has already called that guest.$/);
-  await expect(staff.getByTestId('called-ticket')).toContainText('Lina');
-});
 
 test('staff add a walk-in, skip, check in, mark a no-show, remove and pause', async ({ server, newPage }) => {
   const venue = await server.venue();
@@ -95,56 +57,6 @@ test('another business’s console shows nothing', async ({ server, newPage }) =
   await expect(outsider.getByText('Lina')).toHaveCount(0);
 });
 
-test('a tap aimed at a row that has just moved does nothing', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  const [first] = [await venue.here('call_next'), await venue.here('call_next')];
-  const staff = await openConsole(await newPage(desktop), server, venue);
-  await expect(staff.getByTestId('called-ticket')).toHaveCount(2);
-
-  const tapped = staff.evaluate(
-    () =>
-      new Promise((resolve) => {
-        new MutationObserver((_, observer) => {
-          if (document.querySelectorAll('[data-testid=called-ticket]').length > 1) return;
-          observer.disconnect();
-          resolve(document.querySelector('[aria-label=No-show]').click());
-        }).observe(document.body, { childList: true, subtree: true });
-      }),
-  );
-  await staff.evaluate(() => undefined);
-  await venue.act('close_ticket', first, { outcome: 'served' });
-  await tapped;
-
-  await button(staff, 'Arrived').click();
-  await expect(staff.getByTestId('called-ticket')).toContainText('Here');
-});
-
-test('one slow command holds up no other guest’s', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  await Promise.all([venue.here('call_next'), venue.here('call_next')]);
-  const staff = await openConsole(await newPage(desktop), server, venue);
-  await staff.route('**/rpc/close_ticket', () => undefined, { times: 1 });
-
-  await button(staff, 'Served').first().click();
-  await button(staff, 'Served').last().click({ timeout: 5000 });
-  await expect.poll(() => calledNumbers(venue)).toEqual([1]);
-  await expect(staff.getByRole('alert')).toHaveText(/Lina.*taking too long/);
-});
-
-test('once the list shows a call whose reply was lost, Call next calls the next guest', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  const staff = await openConsole(await newPage(), server, venue);
-  await staff.route('**/rpc/call_next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-
-  await button(staff, 'Call next').click();
-  await expect(staff.getByTestId('called-ticket')).toHaveCount(1);
-  await button(staff, 'Call next').click();
-  await expect.poll(() => calledNumbers(venue)).toEqual([1, 2]);
-});
-
 test('the console works by keyboard', async ({ server, newPage }) => {
   const venue = await server.venue();
   await venue.walkIns('Lina', 'Omar', 'Noor');
@@ -158,44 +70,6 @@ test('the console works by keyboard', async ({ server, newPage }) => {
   }
   await staff.getByRole('radio', { name: 'Closed' }).press('Space');
   await expect(staff.getByRole('radio', { name: 'Closed' })).toBeChecked();
-});
-
-test('a tap shows its effect before the server answers, and a refusal takes it back', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  const staff = await openConsole(await newPage(desktop), server, venue);
-  const [waiting, called] = [staff.getByTestId('waiting-ticket'), staff.getByTestId('called-ticket')];
-  const held = new Promise((resolve) => void staff.route('**/rpc/call_next', resolve, { times: 1 }));
-
-  await button(staff, 'Call next').click();
-  await expect(called).toContainText(['Lina']);
-  await expect(waiting).toContainText(['Omar']);
-  await expect(button(staff, 'Served')).toHaveAttribute('aria-busy', 'true');
-  await (await held).abort();
-  await expect(waiting).toContainText(['Lina', 'Omar']);
-  await expect(called).toHaveCount(0);
-});
-
-test('two consoles agree, and the one that finds the line empty is told', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina');
-  const first = await openConsole(await newPage(desktop), server, venue);
-  const second = await first.context().newPage();
-  await second.goto(first.url());
-  await second.route('**/rpc/call_next', async (route) => {
-    await button(first, 'Call next').click();
-    await expect(first.getByText(/^You called/)).toBeVisible();
-    await route.continue();
-  });
-
-  await button(second, 'Call next').click();
-  await expect(second.getByRole('alert')).toContainText('Someone else called the last guest first.');
-  await expect(second.getByText(/^You called/)).toHaveCount(0);
-  await first.getByRole('checkbox', { name: 'Remote joins' }).click();
-  await expect(second.getByRole('checkbox', { name: 'Remote joins' })).not.toBeChecked();
-  await button(second, 'Call again').click();
-  await button(second, 'Served').click();
-  await expect(first.getByTestId('called-ticket')).toHaveCount(0);
 });
 
 test('a row shows the wait against the quote, and staff correct it, find it and undo a mistake', async ({
@@ -286,82 +160,4 @@ test('offline, the console says so, keeps its list and disables every action', a
   await expect(staff.getByRole('main').getByRole('button', { disabled: false })).toHaveAccessibleName(/new guests/);
   await expect(staff.getByRole('checkbox', { name: 'Remote joins' })).toBeDisabled();
   await expect(staff.getByRole('radio', { disabled: false })).toHaveCount(0);
-});
-
-test('a walk-in edited after a lost reply is added once', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  const staff = await openConsole(await newPage(), server, venue);
-  await staff.route('**/rpc/add_walk_in', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(staff, 'Add walk-in').click();
-  await button(staff, 'Add to the line').click();
-  await expect(staff.getByRole('alert')).toBeVisible();
-  await field(staff, 'Name (optional)').fill('Lina');
-  await button(staff, 'Add to the line').click();
-  await button(staff, 'Done').click();
-  expect((await venue.here('get_console')).waiting).toHaveLength(1);
-});
-
-test('a double tap that closes a sheet does nothing to the guest beneath', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina');
-  await venue.here('call_next');
-  const staff = await openConsole(await newPage(), server, venue);
-  await button(staff, 'Add walk-in').click();
-  await button(staff, 'Close').click({ trial: true });
-
-  const takesTheSecondTap = await button(staff, 'Close').evaluate(async (close) => {
-    close.click();
-    await new Promise((resolve) => setTimeout(resolve));
-    const noShow = document.querySelector('[aria-label=No-show]');
-    const { x, y, width, height } = noShow.getBoundingClientRect();
-    return [
-      document.querySelector('[aria-modal]') === null,
-      noShow.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
-    ];
-  });
-  expect(takesTheSecondTap).toEqual([true, false]);
-  await button(staff, 'No-show').click();
-  await expect(staff.getByTestId('missed-ticket')).toHaveCount(1);
-});
-
-test('the footer and the keys never act on an earlier guest, or on a colleague’s', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar');
-  const staff = await openConsole(await newPage(desktop), server, venue);
-  await button(staff, 'Call next').click();
-  await button(staff, 'Served').click();
-  await expect(button(staff, 'Back in line')).toBeVisible();
-
-  const held = new Promise((resolve) => void staff.route('**/rpc/call_next', resolve, { times: 1 }));
-  await button(staff, 'Call next').click();
-  await expect(button(staff, 'Back in line')).toHaveCount(0);
-  await (await held).continue();
-  await expect(staff.getByText(/^You called: Number 2/)).toBeVisible();
-
-  await venue.act('skip_ticket', (await venue.here('get_console')).called[0]);
-  await expect(staff.getByTestId('waiting-ticket')).toHaveCount(1);
-  await venue.here('call_next');
-  await expect(button(staff, 'No-show')).toHaveAttribute('aria-busy', 'false');
-  await expect(staff.getByText(/^You called/)).toHaveCount(0);
-  await staff.keyboard.press('x');
-  await expect(staff.getByTestId('called-ticket')).toHaveCount(1);
-});
-
-test('two failures are both shown, and Call next works after a lost call was skipped', async ({ server, newPage }) => {
-  const venue = await server.venue();
-  await venue.walkIns('Lina', 'Omar', 'Noor');
-  await Promise.all([venue.here('call_next'), venue.here('call_next')]);
-  const staff = await openConsole(await newPage(desktop), server, venue);
-  await staff.route('**/rpc/mark_arrived', (route) => route.abort());
-  await button(staff, 'Arrived').first().click();
-  await button(staff, 'Arrived').last().click();
-  await expect(staff.getByRole('alert')).toContainText(['Lina', 'Omar']);
-
-  await staff.route('**/rpc/call_next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(staff, 'Call next').click();
-  await expect(staff.getByRole('timer')).toHaveCount(3);
-  await venue.act('skip_ticket', (await venue.here('get_console')).called[2]);
-  await expect(staff.getByTestId('waiting-ticket')).toHaveCount(1);
-  await button(staff, 'Call next').click();
-  await expect.poll(() => calledNumbers(venue)).toEqual([1, 2, 3]);
 });

@@ -68,6 +68,7 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 export const position = (page) => page.getByTestId('ticket-position');
 export const row = (page, name) => page.getByRole('button', { name });
 export const venueUrl = (server, { branch }) => `${server.url}/v/${branch.id}`;
+export const calledNumbers = async (venue) => (await venue.here('get_console')).called.map((ticket) => ticket.number);
 export const joinUrl = (server, { branch }) => `${server.url}/j/${branch.join_code}`;
 
 export async function signIn(page, server, email) {

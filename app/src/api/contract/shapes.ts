@@ -14,7 +14,7 @@ export const hours = v.record(weekday, v.array(text));
 export const stamped = { version: count, server_time: time };
 
 export const role = v.picklist(['owner', 'staff']);
-export const specialHours = v.strictObject({
+const specialHours = v.strictObject({
   name: v.nullable(text),
   from: text,
   to: text,

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useFormat } from '../../i18n/use-format';
 
-export const noFigure = '–';
+const noFigure = '–';
 
 type Write = (figure: number | null) => string;
 
